@@ -1,0 +1,60 @@
+// Reports sideways drags and taps as a fraction of its width, and lets vertical scrolling through.
+import { useState } from 'react';
+import { View } from 'react-native';
+import {
+  GestureDetector,
+  useCompetingGestures,
+  usePanGesture,
+  useTapGesture,
+} from 'react-native-gesture-handler';
+
+/**
+ * @param inset points at each end that lie outside the 0-1 range, such as a thumb's radius
+ * @param onDragStart receives the fraction at which the finger came down
+ * @param onDrag receives each later fraction; a tap is a start, one drag and an end
+ * @param gestureId names the pan gesture for tests
+ */
+export function HorizontalDragArea({
+  inset = 0,
+  onDragStart,
+  onDrag,
+  onDragEnd,
+  gestureId,
+  ...viewProps
+}) {
+  const [width, setWidth] = useState(0);
+
+  function getFraction(x) {
+    return Math.min(1, Math.max(0, (x - inset) / Math.max(1, width - 2 * inset)));
+  }
+
+  const pan = usePanGesture({
+    testID: gestureId,
+    runOnJS: true,
+    activeOffsetX: [-3, 3],
+    failOffsetY: [-14, 14],
+    onActivate: ({ x, translationX }) => onDragStart?.(getFraction(x - translationX)),
+    onUpdate: ({ x }) => onDrag(getFraction(x)),
+    onDeactivate: () => onDragEnd?.(),
+  });
+  const tap = useTapGesture({
+    runOnJS: true,
+    maxDistance: 10,
+    onActivate: ({ x }) => {
+      onDragStart?.(getFraction(x));
+      onDrag(getFraction(x));
+      onDragEnd?.();
+    },
+  });
+  const gesture = useCompetingGestures(pan, tap);
+
+  return (
+    <GestureDetector gesture={gesture} touchAction="pan-y">
+      <View
+        collapsable={false}
+        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+        {...viewProps}
+      />
+    </GestureDetector>
+  );
+}

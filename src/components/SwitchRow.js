@@ -1,0 +1,57 @@
+// A label and a switch. The whole row is the touch target.
+import { selectionAsync } from 'expo-haptics';
+import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import { colors, MIN_TOUCH_SIZE, radii, spacing } from '../constants/theme';
+import { AppText } from './AppText';
+import { Touchable } from './Touchable';
+
+const THUMB_TRAVEL = 20;
+
+/** @param detail optional second line */
+export function SwitchRow({ label, detail, isOn, onChange }) {
+  const thumbStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: withTiming(isOn ? THUMB_TRAVEL : 0, { duration: 140 }) }],
+  }));
+
+  function handlePress() {
+    selectionAsync();
+    onChange(!isOn);
+  }
+
+  return (
+    <Touchable
+      role="switch"
+      aria-label={label}
+      aria-checked={isOn}
+      accessibilityHint={detail}
+      onPress={handlePress}
+      style={styles.row}
+    >
+      <View style={styles.texts}>
+        <AppText variant="rowTitle">{label}</AppText>
+        {detail && (
+          <AppText variant="note" isSecondary>
+            {detail}
+          </AppText>
+        )}
+      </View>
+      <View style={[styles.track, isOn && styles.activeTrack]}>
+        <Animated.View style={[styles.thumb, thumbStyle]} />
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: MIN_TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  texts: { flex: 1 },
+  track: {
+    width: 30 + THUMB_TRAVEL,
+    padding: 2,
+    borderRadius: radii.round,
+    backgroundColor: colors.chartNeutral,
+  },
+  activeTrack: { backgroundColor: colors.text },
+  thumb: { width: 26, height: 26, borderRadius: radii.round, backgroundColor: colors.card },
+});

@@ -1,0 +1,52 @@
+// A rounded on/off control.
+import { selectionAsync } from 'expo-haptics';
+import { StyleSheet, View } from 'react-native';
+import { colors, MIN_TOUCH_SIZE, radii, spacing } from '../constants/theme';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { Touchable } from './Touchable';
+
+/**
+ * @param icon optional Ionicons name; a locked chip shows a lock in its stead
+ * @param onChange receives the opposite of `isOn`
+ */
+export function ToggleChip({ label, icon, isOn, isLocked, onChange }) {
+  const color = isOn ? colors.inverseText : colors.text;
+  const iconName = isLocked ? 'lock-closed' : icon;
+
+  function handlePress() {
+    selectionAsync();
+    onChange(!isOn);
+  }
+
+  return (
+    <Touchable
+      role="switch"
+      aria-label={isLocked ? `${label}, Premium` : label}
+      aria-checked={isOn}
+      onPress={handlePress}
+      style={styles.target}
+    >
+      <View style={[styles.chip, isOn && styles.activeChip]}>
+        {iconName && <Icon name={iconName} size={isLocked ? 12 : 16} color={color} />}
+        <AppText variant="label" color={color}>
+          {label}
+        </AppText>
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
+  chip: {
+    minHeight: 36,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.round,
+    backgroundColor: colors.control,
+  },
+  activeChip: { backgroundColor: colors.text },
+});
