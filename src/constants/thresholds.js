@@ -21,3 +21,7 @@ export const FULL_SCALE_CHROMA = 80;
 
 /** A composition guide is shown from this score up. */
 export const MIN_GUIDE_SCORE = 0.5;
+
+/** A color is muted below `MODERATE_CHROMA`, and vivid from `VIVID_CHROMA` up. */
+export const MODERATE_CHROMA = 20;
+export const VIVID_CHROMA = 45;

@@ -1,0 +1,91 @@
+// The shape of the result of analyzeImage, for validating a stored analysis.
+import * as z from 'zod/mini';
+
+import { GUIDE_TYPES, HARMONY_TYPES, VALUE_KEYS } from '../constants/identifiers';
+
+const fractionSchema = z.number().check(z.gte(0), z.lte(1));
+const positiveIntegerSchema = z.int().check(z.gte(1));
+const hexSchema = z.string().check(z.regex(/^#[0-9A-F]{6}$/));
+const tripleSchema = z.tuple([z.number(), z.number(), z.number()]);
+const pointSchema = z.object({ x: z.number(), y: z.number() });
+
+const temperatureFractionsSchema = z.object({
+  warm: fractionSchema,
+  neutral: fractionSchema,
+  cool: fractionSchema,
+});
+
+const paletteColorSchema = z.object({
+  rank: positiveIntegerSchema,
+  hex: hexSchema,
+  lab: tripleSchema,
+  weight: fractionSchema,
+  pigmentId: z.string(),
+  deltaE: z.number(),
+});
+
+const lightnessHistogramSchema = z
+  .object({
+    pixelCounts: z.array(positiveIntegerSchema),
+    meanLightnesses: z.array(z.number()),
+    meanRgbs: z.array(tripleSchema),
+    boundaries: z.array(z.number()),
+  })
+  .check(
+    z.refine(
+      ({ pixelCounts, meanLightnesses, meanRgbs, boundaries }) =>
+        [pixelCounts, meanLightnesses, meanRgbs].every(
+          (column) => column.length === boundaries.length + 1,
+        ),
+      'Each histogram column must have boundaries.length + 1 entries',
+    ),
+  );
+
+const compositionMatchSchema = z.object({
+  guideType: z.enum(GUIDE_TYPES),
+  score: fractionSchema,
+  geometry: z.object({
+    lines: z.array(
+      z.object({ points: z.array(pointSchema), role: z.enum(['primary', 'secondary']) }),
+    ),
+    points: z.array(pointSchema),
+  }),
+});
+
+const contrastRegionSchema = z.object({
+  rank: positiveIntegerSchema,
+  cx: fractionSchema,
+  cy: fractionSchema,
+  radius: z.number(),
+  strength: fractionSchema,
+});
+
+export const analysisSchema = z.object({
+  version: z.int(),
+  meanRgb: tripleSchema,
+  palette: z.array(paletteColorSchema).check(z.minLength(1)),
+  harmonyType: z.enum(HARMONY_TYPES),
+  harmonyFit: fractionSchema,
+  harmonyAngles: z.array(z.number()),
+  colorCloud: z.array(
+    z.object({ hex: hexSchema, angle: z.number(), radius: fractionSchema, weight: fractionSchema }),
+  ),
+  lightnessHistogram: lightnessHistogramSchema,
+  meanLightness: z.number(),
+  lightnessDeviation: z.number(),
+  valueKey: z.enum(VALUE_KEYS),
+  temperatureFractions: temperatureFractionsSchema,
+  relativeTemperature: z.object({
+    meanWarmth: z.number(),
+    neutralMargin: z.number(),
+    fractions: temperatureFractionsSchema,
+  }),
+  meanChroma: z.number(),
+  saturationFractions: z.object({
+    muted: fractionSchema,
+    moderate: fractionSchema,
+    vivid: fractionSchema,
+  }),
+  compositionMatches: z.array(compositionMatchSchema),
+  contrastRegions: z.array(contrastRegionSchema),
+});
