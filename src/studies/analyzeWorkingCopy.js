@@ -1,0 +1,51 @@
+// Decodes a working copy and computes everything that is stored about it.
+import { analyzeImage } from '../analysis/analyzeImage';
+import { decodeImage } from '../rendering/decodeImage';
+import { renderMaps } from '../rendering/renderMaps';
+import { readAnalysisInput } from '../rendering/samplePixels';
+import { StudyError } from './StudyError';
+
+// The share of this step's progress that has passed once the pixels are sampled, and analysed.
+const SAMPLED_PROGRESS = 0.25;
+const ANALYSED_PROGRESS = 0.85;
+
+/** React Native's AbortSignal has no `throwIfAborted`. */
+export function throwIfAborted(signal) {
+  if (signal?.aborted) {
+    throw Object.assign(new Error('The analysis was aborted.'), { name: 'AbortError' });
+  }
+}
+
+/** Returns an `onProgress` for one step, which spans `start` to `end` of the caller's progress. */
+export function scaleProgress(onProgress, start, end) {
+  return (fraction) => onProgress?.(start + fraction * (end - start));
+}
+
+/** Resolves with the SkImage of a stored study, which the caller disposes. */
+export async function decodeWorkingCopy({ services: { files }, renderer }, study) {
+  try {
+    return decodeImage(renderer, await files.readBytes(files.documentUri + study.imagePath));
+  } catch (cause) {
+    throw new StudyError('damagedStudy', `${study.imagePath} cannot be decoded.`, { cause });
+  }
+}
+
+/** Resolves with `{ analysis, maps }`. Rejects with an AbortError or with `analysisFailed`. */
+export async function analyzeWorkingCopy(renderer, image, { signal, onProgress } = {}) {
+  try {
+    throwIfAborted(signal);
+    const input = readAnalysisInput(renderer, image);
+    onProgress?.(SAMPLED_PROGRESS);
+    const analysis = await analyzeImage(input, {
+      signal,
+      onProgress: scaleProgress(onProgress, SAMPLED_PROGRESS, ANALYSED_PROGRESS),
+    });
+    throwIfAborted(signal);
+    const maps = renderMaps(renderer, image, analysis);
+    onProgress?.(1);
+    return { analysis, maps };
+  } catch (cause) {
+    throwIfAborted(signal);
+    throw new StudyError('analysisFailed', `The analysis failed: ${cause.message}`, { cause });
+  }
+}
