@@ -1,0 +1,4 @@
+// Expo's default bundler configuration.
+const { getDefaultConfig } = require('expo/metro-config');
+
+module.exports = getDefaultConfig(__dirname);

@@ -1,0 +1,66 @@
+// Takes an image file through the app's own working copy, sampling and analysis.
+import { pathToFileURL } from 'node:url';
+
+import sharp from 'sharp';
+
+import { analyzeImage } from '../../src/analysis/analyzeImage';
+import { findThresholds, measureBands } from '../../src/analysis/values';
+import { FREE_VALUE_STEPS } from '../../src/constants/limits';
+import { decodeImage } from '../../src/rendering/decodeImage';
+import { readAnalysisInput } from '../../src/rendering/samplePixels';
+import { createWorkingCopy } from '../../src/studies/workingCopy';
+
+/** Like the phone's picker, reports 0x0 for a file whose header is unreadable. */
+async function describeFile(filePath) {
+  const { width = 0, height = 0 } = await sharp(filePath, { limitInputPixels: false })
+    .metadata()
+    .then(
+      (metadata) => metadata.autoOrient,
+      () => ({}),
+    );
+  return { uri: pathToFileURL(filePath).href, width, height };
+}
+
+async function sampleWorkingCopy(context, filePath) {
+  const { files } = context.services;
+  const pickedImage = await describeFile(filePath);
+  const workingCopy = await createWorkingCopy(context, { pickedImage, crop: null });
+  const bytes = await files.readBytes(workingCopy.imageUri);
+  files.remove(workingCopy.imageUri);
+  files.remove(workingCopy.thumbnailUri);
+
+  const image = decodeImage(context.renderer, bytes);
+  try {
+    return { ...workingCopy, input: readAnalysisInput(context.renderer, image) };
+  } finally {
+    image.dispose();
+  }
+}
+
+function listValueBands({ lightnessHistogram }, method) {
+  const thresholds = findThresholds(lightnessHistogram, FREE_VALUE_STEPS, method);
+  return measureBands(lightnessHistogram, thresholds).map(({ meanLightness, areaFraction }) => ({
+    meanLightness,
+    areaFraction,
+  }));
+}
+
+/** `context` is `{ services, renderer }`. Returns the record that `npm run analyze` prints. */
+export async function analyzeFile(context, filePath) {
+  const { width, height, input } = await sampleWorkingCopy(context, filePath);
+  const analysis = await analyzeImage(input, {});
+  return {
+    filePath,
+    width,
+    height,
+    harmonyType: analysis.harmonyType,
+    harmonyFit: analysis.harmonyFit,
+    meanRgb: analysis.meanRgb,
+    palette: analysis.palette,
+    valueBands: listValueBands(analysis, 'equalAreas'),
+    naturalValueBands: listValueBands(analysis, 'natural'),
+    temperatureFractions: analysis.temperatureFractions,
+    compositionMatches: analysis.compositionMatches,
+    contrastRegions: analysis.contrastRegions,
+  };
+}
