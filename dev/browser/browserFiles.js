@@ -97,7 +97,7 @@ export async function createBrowserFiles() {
     return [[directoryUri, entry], ...descendants];
   }
 
-  function remove(uri) {
+  function removeEntry(uri) {
     if (isExternalUri(uri)) return URL.revokeObjectURL(uri);
     const tree = listTree(uri);
     if (tree.length === 0) return;
@@ -136,24 +136,24 @@ export async function createBrowserFiles() {
     return loadedBlobs.get(contentKey) ?? get(contentKey, contentStore);
   }
 
-  async function write(uri, contents) {
+  async function writeFile(uri, contents) {
     const contentKey = `${Date.now()}-${Math.random()}`;
     const blob = new Blob([contents]);
     const isBinary = typeof contents !== 'string';
     await set(contentKey, isBinary ? blob : contents, contentStore);
     if (isBinary) loadedBlobs.set(contentKey, blob);
-    remove(uri);
+    removeEntry(uri);
     setEntry(uri, { contentKey, byteCount: blob.size, isBinary });
     await saveListings();
   }
 
-  async function move(fromUri, toUri) {
+  async function moveEntry(fromUri, toUri) {
     if (isExternalUri(fromUri)) {
-      await write(toUri, await readContents(fromUri));
-      return remove(fromUri);
+      await writeFile(toUri, await readContents(fromUri));
+      return removeEntry(fromUri);
     }
     const entry = getEntry(fromUri);
-    remove(toUri);
+    removeEntry(toUri);
     setEntry(toUri, entry);
     for (const [uri, { isDirectory }] of listTree(fromUri)) {
       if (!isDirectory) continue;
@@ -178,7 +178,7 @@ export async function createBrowserFiles() {
     exists: (uri) => isExternalUri(uri) || Boolean(findEntry(uri)),
     listNames,
     createDirectory,
-    remove,
+    remove: removeEntry,
     getByteCount: (uri) =>
       isExternalUri(uri)
         ? readExternalByteCount(uri)
@@ -197,7 +197,7 @@ export async function createBrowserFiles() {
       return new Uint8Array(await blob.slice(offset, end).arrayBuffer());
     },
 
-    write,
-    move,
+    write: writeFile,
+    move: moveEntry,
   };
 }

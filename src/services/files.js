@@ -50,11 +50,14 @@ export const files = {
   write: async (uri, contents) => new File(uri).write(contents),
 
   /**
-   * Moves a file or a directory. Not atomic for a file that replaces another: the destination is
-   * deleted first. The destination of a directory must not exist.
+   * Replacing a file is not atomic: the destination is deleted first, and Android copies when a
+   * rename fails. A directory keeps its name, and its destination must not exist.
    */
   async move(fromUri, toUri) {
-    if (Paths.info(fromUri).isDirectory) await new Directory(fromUri).move(new Directory(toUri));
-    else await new File(fromUri).move(new File(toUri), { overwrite: true });
+    if (Paths.info(fromUri).isDirectory) {
+      await new Directory(fromUri).move(new Directory(toUri).parentDirectory);
+    } else {
+      await new File(fromUri).move(new File(toUri), { overwrite: true });
+    }
   },
 };

@@ -28,9 +28,10 @@ export function createStudyActions(context, library, isPremium$) {
     retained = { studyId, image };
   }
 
+  /** Another study's image is disposed, since the painter has moved on from it. */
   function takeRetainedImage(studyId) {
-    if (retained?.studyId !== studyId) return null;
-    const { image } = retained;
+    const image = retained?.studyId === studyId ? retained.image : null;
+    if (!image) retained?.image.dispose();
     retained = null;
     return image;
   }
@@ -68,10 +69,7 @@ export function createStudyActions(context, library, isPremium$) {
     if (!canCreateStudy(studyCount, isPremium$.peek())) {
       throw new StudyError('studyLimit', `studyCount is ${studyCount} on the free tier.`);
     }
-    // Strictly increasing, so that two studies from the same millisecond keep their order.
-    const newestTime = Date.parse(library.studies$.peek()[0]?.createdAt);
-    const date = new Date(Date.now() === newestTime ? newestTime + 1 : Date.now());
-    const location = allocateLocation(files, context.services.createId(), date);
+    const location = allocateLocation(files, context.services.createId(), new Date());
     const { study, image, analysisError } = await createStudy(context, location, request);
     library.addStudy(location, summarizeStudy(files, study));
     if (analysisError) throw Object.assign(analysisError, { studyId: study.id });

@@ -9,6 +9,7 @@ import { readRecord, writeRecordInPlace } from './recordFiles';
 import { analysisMetadataSchema } from './recordSchemas';
 import { StudyError } from './StudyError';
 import { updateStudy } from './studyRecord';
+import { discardFile } from './temporaryFiles';
 
 const MAP_KINDS = ['value', 'temperature', 'saturation'];
 
@@ -84,8 +85,8 @@ export async function saveAnalysis(files, location, study, { analysis, maps }) {
 
 /** Removes partial results and resolves with the failed Study, even if the disk is full. */
 export async function markStudyFailed(files, location, study) {
-  files.remove(getAnalysisUri(files, location));
-  MAP_KINDS.forEach((kind) => files.remove(getMapUri(files, location, kind)));
+  discardFile(files, getAnalysisUri(files, location));
+  MAP_KINDS.forEach((kind) => discardFile(files, getMapUri(files, location, kind)));
   if (study.status === 'failed') return study;
   const changes = { status: 'failed', summary: null };
   // A record left as 'analysing' comes back here at the next launch.

@@ -9,13 +9,6 @@ import { StudyError } from './StudyError';
 const SAMPLED_PROGRESS = 0.25;
 const ANALYSED_PROGRESS = 0.85;
 
-/** React Native's AbortSignal has no `throwIfAborted`. */
-export function throwIfAborted(signal) {
-  if (signal?.aborted) {
-    throw Object.assign(new Error('The analysis was aborted.'), { name: 'AbortError' });
-  }
-}
-
 /** Returns an `onProgress` for one step, which spans `start` to `end` of the caller's progress. */
 export function scaleProgress(onProgress, start, end) {
   return (fraction) => onProgress?.(start + fraction * (end - start));
@@ -33,19 +26,19 @@ export async function decodeWorkingCopy({ services: { files }, renderer }, study
 /** Resolves with `{ analysis, maps }`. Rejects with an AbortError or with `analysisFailed`. */
 export async function analyzeWorkingCopy(renderer, image, { signal, onProgress } = {}) {
   try {
-    throwIfAborted(signal);
+    signal?.throwIfAborted();
     const input = readAnalysisInput(renderer, image);
     onProgress?.(SAMPLED_PROGRESS);
     const analysis = await analyzeImage(input, {
       signal,
       onProgress: scaleProgress(onProgress, SAMPLED_PROGRESS, ANALYSED_PROGRESS),
     });
-    throwIfAborted(signal);
+    signal?.throwIfAborted();
     const maps = renderMaps(renderer, image, analysis);
     onProgress?.(1);
     return { analysis, maps };
   } catch (cause) {
-    throwIfAborted(signal);
+    signal?.throwIfAborted();
     throw new StudyError('analysisFailed', `The analysis failed: ${cause.message}`, { cause });
   }
 }

@@ -1,7 +1,7 @@
 // Makes a stored, analysed study from a picked image.
 import { decodeImage } from '../rendering/decodeImage';
 import { markStudyFailed, saveAnalysis } from './analysisRecord';
-import { analyzeWorkingCopy, scaleProgress, throwIfAborted } from './analyzeWorkingCopy';
+import { analyzeWorkingCopy, scaleProgress } from './analyzeWorkingCopy';
 import { awaitAll } from './fileWrites';
 import { writeRecordInPlace } from './recordFiles';
 import { studySchema } from './recordSchemas';
@@ -46,12 +46,11 @@ function storeWorkingCopy(files, location, study, { imageUri, thumbnailUri }) {
   });
 }
 
-/** The manipulator wrote these bytes from a decoded picture, so only a full disk damages them. */
 function decodeNewWorkingCopy(renderer, bytes) {
   try {
     return decodeImage(renderer, bytes);
   } catch (cause) {
-    throw new StudyError('noSpace', 'The new working copy is truncated.', { cause });
+    throw new StudyError('analysisFailed', 'The new working copy cannot be decoded.', { cause });
   }
 }
 
@@ -69,7 +68,7 @@ async function storeAndAnalyze(context, location, study, workingCopy, { signal, 
       }),
     ]);
     const readyStudy = await saveAnalysis(files, location, study, results);
-    throwIfAborted(signal);
+    signal?.throwIfAborted();
     return { study: readyStudy, image };
   } catch (error) {
     image.dispose();
@@ -88,10 +87,10 @@ async function storeAndAnalyze(context, location, study, workingCopy, { signal, 
 export async function createStudy(context, location, request) {
   const { pickedImage, source, crop, signal, onProgress } = request;
   const { files } = context.services;
-  throwIfAborted(signal);
+  signal?.throwIfAborted();
   const workingCopy = await createWorkingCopy(context, { pickedImage, crop });
   try {
-    throwIfAborted(signal);
+    signal?.throwIfAborted();
     onProgress?.(WORKING_COPY_PROGRESS);
     const study = createStudyRecord(location, workingCopy, source);
     return await storeAndAnalyze(context, location, study, workingCopy, request);

@@ -4,16 +4,21 @@
 // moved over `<uri>`; that move deletes `<uri>` first. Callers serialize access to each record.
 import { ignoreNoSpace, requireSpace, writeVerified } from './fileWrites';
 import { FORMAT_VERSION } from './recordSchemas';
+import { discardFile } from './temporaryFiles';
 
 const getTemporaryUri = (uri) => `${uri}.tmp`;
 
-async function parseRecordFile(files, uri, schema) {
-  let json;
+/** Resolves with null for a missing or incomplete file: no prefix of a JSON object parses. */
+async function readJson(files, uri) {
   try {
-    json = JSON.parse(await files.readText(uri));
+    return JSON.parse(await files.readText(uri));
   } catch {
-    return { status: 'unreadable' };
+    return null;
   }
+}
+
+async function parseRecordFile(files, uri, schema) {
+  const json = await readJson(files, uri);
   if (json?.formatVersion > FORMAT_VERSION) return { status: 'newerFormat', json };
   const { success, data } = schema.safeParse(json);
   return success && json.formatVersion === FORMAT_VERSION
@@ -41,7 +46,7 @@ export async function readRecord(files, uri, schema) {
     await promoteTemporaryFile(files, uri).catch(ignoreNoSpace);
     return temporary;
   }
-  files.remove(temporaryUri);
+  discardFile(files, temporaryUri);
   return stored;
 }
 
@@ -53,16 +58,18 @@ export function writeRecordInPlace(files, uri, record) {
 /** Replaces the record at `uri`, or rejects with `noSpace` and leaves it as it was. */
 export async function writeRecord(files, uri, record) {
   const temporaryUri = getTemporaryUri(uri);
-  // After a move that failed halfway, the temporary file is the only copy.
-  if (files.exists(temporaryUri) && !files.exists(uri)) await promoteTemporaryFile(files, uri);
+  // After a move that failed halfway, the temporary file is the only complete copy.
+  if (files.exists(temporaryUri) && !(await readJson(files, uri))) {
+    await promoteTemporaryFile(files, uri);
+  }
 
   await writeRecordInPlace(files, temporaryUri, record);
   try {
     await promoteTemporaryFile(files, uri);
   } catch (error) {
     // With the old record gone, `readRecord` returns the temporary file: the write took effect.
-    if (!files.exists(uri)) return;
-    files.remove(temporaryUri);
+    if (!(await readJson(files, uri))) return;
+    discardFile(files, temporaryUri);
     throw error;
   }
 }

@@ -1,11 +1,6 @@
 // Runs the analysis of a failed study again, from its stored working copy.
 import { markStudyFailed, saveAnalysis } from './analysisRecord';
-import {
-  analyzeWorkingCopy,
-  decodeWorkingCopy,
-  scaleProgress,
-  throwIfAborted,
-} from './analyzeWorkingCopy';
+import { analyzeWorkingCopy, decodeWorkingCopy, scaleProgress } from './analyzeWorkingCopy';
 
 const ANALYSED_PROGRESS = 0.9;
 
@@ -20,7 +15,7 @@ export async function retryStudy(context, location, study, { signal, onProgress 
       onProgress: scaleProgress(onProgress, 0, ANALYSED_PROGRESS),
     });
     storedStudy = await saveAnalysis(files, location, study, results);
-    throwIfAborted(signal);
+    signal?.throwIfAborted();
     return { study: storedStudy, image };
   } catch (error) {
     image.dispose();

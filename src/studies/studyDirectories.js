@@ -61,7 +61,8 @@ export function allocateLocation(files, id, date) {
   };
 }
 
-const getStagingUri = (files, location) => `${files.documentUri}${STAGING_PATH}${location.id}/`;
+const getStagingUri = (files, location) =>
+  files.documentUri + location.directoryPath.replace(/^\w+\/\d+\//, STAGING_PATH);
 
 /** Calls `writeContents(stagingUri)`, then makes the directory appear whole, or not at all. */
 export async function createStudyDirectory(files, location, writeContents) {

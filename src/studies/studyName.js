@@ -26,5 +26,5 @@ export const studyNameSchema = z.string().check(
 );
 
 export function createDefaultName(date) {
-  return `Study ${format(date, 'd MMM yyyy')}`;
+  return `Study ${format(date, 'MMM d, yyyy')}`;
 }

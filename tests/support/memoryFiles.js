@@ -71,7 +71,7 @@ export function createMemoryFiles(containerUri = 'file:///container/', container
     }, container);
   }
 
-  function remove(uri) {
+  function removeEntry(uri) {
     if (!findEntry(uri)) return;
     const { parent, name } = locateEntry(uri);
     parent.delete(name);
@@ -91,7 +91,7 @@ export function createMemoryFiles(containerUri = 'file:///container/', container
     },
 
     createDirectory,
-    remove,
+    remove: removeEntry,
     getByteCount: (uri) => countBytes(findEntry(uri)),
     getAvailableByteCount: () => 10_000_000_000,
     getDisplayUri: (uri) => uri,
@@ -102,7 +102,7 @@ export function createMemoryFiles(containerUri = 'file:///container/', container
 
     async move(fromUri, toUri) {
       setEntry(toUri, findEntry(fromUri) ?? getBytes(fromUri));
-      remove(fromUri);
+      removeEntry(fromUri);
     },
 
     listFilePaths: (uri) => listPaths(findEntry(uri) ?? new Map()).sort(),
