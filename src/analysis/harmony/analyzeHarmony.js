@@ -3,7 +3,7 @@ import { calculateAngularDistance, normalizeAngle } from '../../color/paintersWh
 import { findMinimumBy, roundToDecimals, sumValues } from '../arithmetic';
 import { getPaletteHues } from './getPaletteHues';
 
-/** The angles of each harmony type, fewest first, which is the order that breaks ties. */
+/** The angles of each harmony type on the painter's wheel. */
 export const HUE_OFFSETS = {
   monochromatic: [0],
   complementary: [0, 180],
@@ -14,8 +14,20 @@ export const HUE_OFFSETS = {
   square: [0, 90, 180, 270],
 };
 
-const ADJACENT_TYPES = ['monochromatic', 'analogous'];
+/** The types whose hues stay on one side of the wheel. */
+export const ADJACENT_TYPES = ['monochromatic', 'analogous'];
 const CONTRASTING_TYPES = Object.keys(HUE_OFFSETS).filter((type) => !ADJACENT_TYPES.includes(type));
+
+// Limits of the arc that holds the hues, in degrees.
+const MAX_MONOCHROMATIC_SPAN = 32;
+const MAX_ADJACENT_ONLY_SPAN = 100;
+const MAX_ANALOGOUS_SPAN = 120;
+
+// A nearby hue with less weight than this does not make a monochromatic palette analogous.
+const MIN_MAIN_HUE_WEIGHT = 0.06;
+
+// A pattern with one more angle has to lower the error by this many degrees to be chosen.
+const ERROR_MARGIN_PER_ANGLE = 5;
 
 const ZERO_FIT_ERROR = 90;
 
@@ -25,10 +37,14 @@ const measureHueSpan = (hues) =>
     ...hues.map((start) => Math.max(...hues.map((end) => normalizeAngle(end.angle - start.angle)))),
   );
 
-function getCandidateTypes(hueSpan) {
-  if (hueSpan <= 30) return ['monochromatic'];
-  if (hueSpan <= 100) return ADJACENT_TYPES;
-  return hueSpan <= 120 ? Object.keys(HUE_OFFSETS) : CONTRASTING_TYPES;
+export const selectMainHues = (hues) => hues.filter((hue) => hue.weight >= MIN_MAIN_HUE_WEIGHT);
+
+function getCandidateTypes(hues) {
+  const hueSpan = measureHueSpan(hues);
+  if (hueSpan > MAX_ANALOGOUS_SPAN) return CONTRASTING_TYPES;
+  if (hueSpan > MAX_ADJACENT_ONLY_SPAN) return ['analogous', ...CONTRASTING_TYPES];
+  const mainHueSpan = measureHueSpan(selectMainHues(hues));
+  return [mainHueSpan <= MAX_MONOCHROMATIC_SPAN ? 'monochromatic' : 'analogous'];
 }
 
 /**
@@ -64,10 +80,11 @@ export function analyzeHarmony(palette) {
   const hues = getPaletteHues(palette);
   if (hues.length === 0) return { harmonyType: 'monochromatic', harmonyFit: 1, harmonyAngles: [] };
 
-  const patterns = getCandidateTypes(measureHueSpan(hues)).flatMap((type) =>
-    listRotatedPatterns(hues, type),
+  const patterns = getCandidateTypes(hues).flatMap((type) => listRotatedPatterns(hues, type));
+  const { type, angles, error } = findMinimumBy(
+    patterns,
+    (pattern) => pattern.error + ERROR_MARGIN_PER_ANGLE * pattern.angles.length,
   );
-  const { type, angles, error } = findMinimumBy(patterns, (pattern) => pattern.error);
   return {
     harmonyType: type,
     harmonyFit: roundToDecimals(Math.max(0, 1 - error / ZERO_FIT_ERROR), 3),
