@@ -1,12 +1,73 @@
 // Pure modules run in plain Node; `*.phone.test.js` files run under both phone presets.
+const TEST_ROOTS = ['src', 'dev', 'scripts', 'plugins', 'tests'];
+const PHONE_SETUP_DIRECTORY = '<rootDir>/tests/support/phone/setup';
+
+// Package name prefixes that publish ES modules, JSX, Flow or TypeScript.
+const UNTRANSPILED_PACKAGES = [
+  '@?expo',
+  '@?react-native',
+  '@gorhom',
+  '@react-navigation',
+  '@shopify',
+  'culori',
+  'standard-navigation',
+];
+
+const sharedConfig = {
+  modulePathIgnorePatterns: ['<rootDir>/dev/(dist|public)/'],
+  // A global lookup in Jest's sandbox is slow enough to dominate a loop over pixels.
+  sandboxInjectedGlobals: ['Math'],
+};
+
+function createBabelTransform(platform) {
+  const options = {
+    configFile: false,
+    presets: [require.resolve('expo/internal/babel-preset')],
+    caller: { name: 'metro', bundler: 'jest', platform },
+  };
+  return { '\\.[jt]sx?$': [require.resolve('babel-jest'), options] };
+}
+
+function matchTests(suffix) {
+  return [`<rootDir>/{${TEST_ROOTS}}/**/*${suffix}`];
+}
+
+function createPhoneProject(platform) {
+  return {
+    ...sharedConfig,
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: matchTests('.phone.test.js'),
+    resolver: 'react-native-reanimated/jest/resolver',
+    moduleNameMapper: { '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src' },
+    transform: {
+      ...createBabelTransform(platform),
+      '\\.ttf$': `${PHONE_SETUP_DIRECTORY}/fontTransformer.js`,
+    },
+    transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
+    setupFiles: [
+      `${PHONE_SETUP_DIRECTORY}/loadCanvasKit.js`,
+      '@shopify/react-native-skia/jestSetup.js',
+      'react-native-gesture-handler/jestSetup.js',
+    ],
+    setupFilesAfterEnv: [`${PHONE_SETUP_DIRECTORY}/index.js`],
+    restoreMocks: true,
+  };
+}
+
 module.exports = {
+  testTimeout: 120_000,
   projects: [
     {
+      ...sharedConfig,
       displayName: 'node',
       testEnvironment: 'node',
-      testMatch: ['<rootDir>/{src,dev,scripts,plugins,tests}/**/*.test.js'],
+      transform: createBabelTransform('ios'),
+      testMatch: matchTests('.test.js'),
       testPathIgnorePatterns: ['\\.phone\\.test\\.js$'],
       transformIgnorePatterns: ['/node_modules/(?!culori/)'],
     },
+    createPhoneProject('ios'),
+    createPhoneProject('android'),
   ],
 };

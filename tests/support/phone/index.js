@@ -1,0 +1,7 @@
+// Everything that a screen test imports. docs/testing.md describes it.
+export { goBack, pressControl, returnToForeground } from './actions';
+export { device } from './device';
+export { clearFileSystem, listFileUris, readFileBytes } from './native/fileSystem';
+export { setWindowSize } from './native/layout';
+export { readDrawing } from './readDrawing';
+export { addStudy, renderApp } from './renderApp';
