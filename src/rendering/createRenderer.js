@@ -24,16 +24,27 @@ function loadTypeface(skia, bytes, weight) {
   return typeface;
 }
 
+/** Each weight is a font family of its own, under the weight's name. */
+function createFontProvider(skia, typefaces) {
+  const fontProvider = skia.Skia.TypefaceFontProvider.Make();
+  for (const [weight, typeface] of Object.entries(typefaces)) {
+    fontProvider.registerFont(typeface, weight);
+  }
+  return fontProvider;
+}
+
 /**
  * Compiles every shader and loads the typefaces. `skia` is the '@shopify/react-native-skia' module
  * namespace and `fontBytes` is `{ regular, bold }`. One renderer lasts as long as the app.
  */
 export function createRenderer({ skia, fontBytes }) {
+  const typefaces = mapValues(fontBytes, (bytes, weight) => loadTypeface(skia, bytes, weight));
   let gpuSurface = null;
   return {
     skia,
     effects: mapValues(SHADER_SOURCES, (source, name) => compileEffect(skia, source, name)),
-    typefaces: mapValues(fontBytes, (bytes, weight) => loadTypeface(skia, bytes, weight)),
+    typefaces,
+    fontProvider: createFontProvider(skia, typefaces),
 
     /**
      * Returns the one offscreen GPU surface, or null without a GPU. It is reused because CanvasKit

@@ -1,6 +1,7 @@
 // Builds the shader of a view, in the image's pixel coordinates.
 import { MAX_PALETTE_COLOR_COUNT, MAX_VALUE_STEPS } from '../constants/limits';
 import { createEffectShader, createImageShader } from './paints';
+import { renderBandVotes } from './renderBandVotes';
 import { convertHexToUnitRgb, padUniformArray } from './shaders/common';
 import { UNUSED_LAB } from './shaders/highlight';
 import { UNUSED_THRESHOLD } from './shaders/values';
@@ -12,12 +13,19 @@ const WHITE = [1, 1, 1];
 const LIGHT_DIMMED_RANGE = [0.74, 0.94];
 const DARK_DIMMED_RANGE = [0.07, 0.27];
 
-function createBandShader(renderer, { view, source }, bandColors) {
+function createBandShader(renderer, { view, source, votes }, bandColors) {
   const uniforms = {
     thresholds: padUniformArray(view.thresholds, MAX_VALUE_STEPS - 1, UNUSED_THRESHOLD),
     bandColors: padUniformArray(bandColors, MAX_VALUE_STEPS, BLACK),
   };
-  return createEffectShader(renderer, 'bands', uniforms, [source]);
+  if (!votes) return createEffectShader(renderer, 'bands', uniforms, [source]);
+  const children = [source, ...votes.voteShaders];
+  return createEffectShader(
+    renderer,
+    'simplifiedBands',
+    { ...uniforms, ...votes.uniforms },
+    children,
+  );
 }
 
 function createModeShader(renderer, inputs) {
@@ -43,7 +51,9 @@ function createMaskShader(renderer, inputs) {
 /** Returns the shader of `view`; `track` takes ownership of it and of its parts. */
 export function createViewShader(renderer, { image, view }, track) {
   const source = track(createImageShader(renderer, image, { hasMipmaps: true }));
-  const inputs = { view, source };
+  const isSimplified = view.simplifyAmount > 0 && view.thresholds.length > 0;
+  const votes = isSimplified ? renderBandVotes(renderer, { image, view }, track) : null;
+  const inputs = { view, source, votes };
   const modeShader = view.effectName ? track(createModeShader(renderer, inputs)) : source;
   if (!view.highlight) return modeShader;
 

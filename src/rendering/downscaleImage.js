@@ -1,16 +1,11 @@
 // Area-averaged reduction on the CPU.
-import { createEffectShader, createImageShader, fillWithShader } from './paints';
 import { renderToImage } from './renderToImage';
 import { getBounds, getImageSize, getLongEdge } from './sizes';
 import { withDisposal } from './withDisposal';
 
-/** Returns mipmap `level` of `image`. Skia's mipmaps are symmetric box filters, and fast. */
-function extractMipmap(renderer, image, level) {
+/** A reduction by a power of two reads one of Skia's mipmaps, which are fast box filters. */
+function resampleImage(renderer, image, size) {
   const { FilterMode, MipmapMode } = renderer.skia;
-  const size = {
-    width: Math.max(1, image.width() >> level),
-    height: Math.max(1, image.height() >> level),
-  };
   return renderToImage(renderer, size, (canvas) =>
     canvas.drawImageRectOptions(
       image,
@@ -22,25 +17,29 @@ function extractMipmap(renderer, image, level) {
   );
 }
 
+function scaleSize({ width, height }, scale) {
+  return {
+    width: Math.max(1, Math.floor(width * scale)),
+    height: Math.max(1, Math.floor(height * scale)),
+  };
+}
+
 /**
  * Returns a raster image of `size`, each pixel the mean of the area of `image` that it covers.
  * The caller disposes it.
+ *
+ * A bilinear reduction by any ratio but two skips pixels. So the image is halved to between two and
+ * four times `size`, enlarged to an exact power-of-two multiple of `size`, and halved from there.
  */
 export function downscaleImage(renderer, image, size) {
-  // The shader averages fewer than four source pixels each way; a mipmap does the rest.
-  const reduction = getLongEdge(getImageSize(image)) / getLongEdge(size);
-  const level = Math.floor(Math.log2(reduction)) - 1;
+  const imageSize = getImageSize(image);
+  const octaveCount = Math.log2(getLongEdge(imageSize) / getLongEdge(size));
+  const halvingCount = Math.max(0, Math.floor(octaveCount) - 1);
+  const multiple = 2 ** Math.ceil(octaveCount - halvingCount);
 
   return withDisposal((track) => {
-    const source = level > 0 ? track(extractMipmap(renderer, image, level)) : image;
-    const cellSize = [source.width() / size.width, source.height() / size.height];
-    const shader = track(
-      createEffectShader(renderer, 'areaAverage', { cellSize }, [
-        track(createImageShader(renderer, source)),
-      ]),
-    );
-    return renderToImage(renderer, size, (canvas) =>
-      fillWithShader(renderer, canvas, getBounds(size), shader),
-    );
+    const halved = track(resampleImage(renderer, image, scaleSize(imageSize, 2 ** -halvingCount)));
+    const aligned = track(resampleImage(renderer, halved, scaleSize(size, multiple)));
+    return resampleImage(renderer, aligned, size);
   });
 }

@@ -9,15 +9,15 @@ import { withDisposal } from './withDisposal';
 const OUTER_RADIUS = 100;
 const RING_WIDTH = 11;
 const FIELD_RADIUS = 85;
-const PLOT_RADIUS = 76;
+const PLOT_RADIUS = 79;
 const ORIGIN = { x: 0, y: 0 };
 
 const RING_STOP_COUNT = 24;
 const WEDGE_ANGLE = 30;
 
-const MIN_DOT_RADIUS = 4.5;
-const MAX_DOT_RADIUS = 14;
-const DOT_RING_WIDTH = 1.8;
+const MIN_DOT_RADIUS = 3;
+const MAX_DOT_RADIUS = 12;
+const DOT_RING_WIDTH = 1.5;
 
 // Skia measures angles from the right, the wheel from the top.
 const SKIA_ANGLE_OFFSET = -90;

@@ -24,7 +24,7 @@ half4 main(float2 position) {
   float lightness = convertRgbToLightness(source.eval(position).rgb);
   float3 color = bandColors[0];
   for (int i = 0; i < ${MAX_VALUE_STEPS - 1}; i++) {
-    if (lightness >= thresholds[i]) color = bandColors[i + 1];
+    color = lightness >= thresholds[i] ? bandColors[i + 1] : color;
   }
   return half4(color, 1);
 }
