@@ -9,21 +9,28 @@ import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
 const MAX_SHEET_WIDTH = 520;
+// Leaves sideways drags to the scrolling rows inside the sheet.
+const VERTICAL_DRAG_OFFSETS = [-8, 8];
 const ANIMATION = { duration: 220 };
 
-function renderBackdrop(backdropProps) {
+function renderDimBackdrop(backdropProps) {
   return (
     <BottomSheetBackdrop
+      opacity={0.4}
       {...backdropProps}
       accessible={false}
       appearsOnIndex={0}
       disappearsOnIndex={-1}
-      opacity={0.4}
     />
   );
 }
 
-export function Sheet({ title, onClose, children }) {
+function renderClearBackdrop(backdropProps) {
+  return renderDimBackdrop({ ...backdropProps, opacity: 0 });
+}
+
+/** @param isBackdropClear leaves the screen undimmed, for a sheet whose effect shows there */
+export function Sheet({ title, isBackdropClear, onClose, children }) {
   const sheetRef = useRef(null);
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
@@ -38,8 +45,9 @@ export function Sheet({ title, onClose, children }) {
         accessibilityLabel={null}
         animationConfigs={ANIMATION}
         enablePanDownToClose
+        activeOffsetY={VERTICAL_DRAG_OFFSETS}
         maxDynamicContentSize={height - insets.top - spacing.xl}
-        backdropComponent={renderBackdrop}
+        backdropComponent={isBackdropClear ? renderClearBackdrop : renderDimBackdrop}
         backgroundStyle={styles.background}
         handleIndicatorStyle={styles.handle}
         style={{ marginHorizontal: Math.max(0, (width - MAX_SHEET_WIDTH) / 2) }}
@@ -62,7 +70,11 @@ export function Sheet({ title, onClose, children }) {
 }
 
 const styles = StyleSheet.create({
-  background: { borderRadius: radii.sheet, backgroundColor: colors.card },
+  background: {
+    borderRadius: radii.sheet,
+    backgroundColor: colors.card,
+    boxShadow: '0 -4px 12px rgba(0, 0, 0, 0.12)',
+  },
   handle: { width: 40, height: 4, backgroundColor: colors.strongBorder },
   content: { gap: spacing.md, paddingHorizontal: 20 },
   titleRow: {

@@ -1,4 +1,4 @@
-// What a painter reads for each StudyError code.
+// What a painter reads for each StudyError and Billing error code.
 import {
   FREE_STUDY_LIMIT,
   MAX_SOURCE_BYTE_COUNT,
@@ -37,6 +37,11 @@ const ERROR_MESSAGES = {
   newerFormat: {
     title: 'This study needs a newer Underpaint',
     detail: 'Update the app to open it. The study has not been changed.',
+  },
+  cancelled: { title: 'Purchase cancelled', detail: 'You have not been charged.' },
+  unavailable: {
+    title: "The store can't be reached",
+    detail: 'Check your connection, then try again.',
   },
   savePermissionDenied: {
     title: "Underpaint can't save to your photos",

@@ -1,0 +1,26 @@
+// What a long press on a card offers. For a study that cannot open, it also says why.
+import { View } from 'react-native';
+import { ErrorNotice } from '../../../components/ErrorNotice';
+import { ListRow } from '../../../components/ListRow';
+import { Sheet } from '../../../components/Sheet';
+import { getErrorMessage } from '../../../content/errorMessages';
+
+const ERROR_CODE_BY_STATUS = { damaged: 'damagedStudy', newerFormat: 'newerFormat' };
+
+/** @param onCompare omitted when there is no second study */
+export function StudyActionsSheet({ study, onRetry, onRename, onCompare, onDelete, onClose }) {
+  const errorCode = ERROR_CODE_BY_STATUS[study.status];
+  return (
+    <Sheet title={study.name} onClose={onClose}>
+      {errorCode && <ErrorNotice {...getErrorMessage({ code: errorCode })} />}
+      <View>
+        {study.status === 'failed' && <ListRow icon="refresh" label="Retry" onPress={onRetry} />}
+        {!errorCode && <ListRow icon="pencil-outline" label="Rename" onPress={onRename} />}
+        {study.status === 'ready' && onCompare && (
+          <ListRow icon="git-compare-outline" label="Compare with…" onPress={onCompare} />
+        )}
+        <ListRow icon="trash-outline" label="Delete" isDestructive onPress={onDelete} />
+      </View>
+    </Sheet>
+  );
+}

@@ -1,0 +1,58 @@
+// Three free views of the study that the painter came from.
+import { useCallback } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SkiaDrawing } from '../../../components/SkiaDrawing';
+import { colors, radii } from '../../../constants/theme';
+import { useOpenedStudy } from '../../../hooks/useOpenedStudy';
+import { useStore } from '../../../hooks/useStore';
+import { createView } from '../../../rendering/createView';
+import { drawStudyView } from '../../../rendering/drawStudyView';
+
+const PANEL_SETTINGS = [
+  { mode: 'original' },
+  { mode: 'values', thresholdMethod: 'natural', simplifyAmount: 0.2 },
+  { mode: 'saturation' },
+];
+
+/** Returns the smallest centered rect with the aspect ratio of `imageSize` that covers `size`. */
+function getCoverRect(imageSize, size) {
+  const scale = Math.max(size.width / imageSize.width, size.height / imageSize.height);
+  const width = imageSize.width * scale;
+  const height = imageSize.height * scale;
+  return { x: (size.width - width) / 2, y: (size.height - height) / 2, width, height };
+}
+
+export function StudyTriptych({ studyId, style }) {
+  const { openedStudy } = useOpenedStudy(studyId);
+  return (
+    <View aria-hidden style={[styles.triptych, style]}>
+      {PANEL_SETTINGS.map((viewSettings) => (
+        <View key={viewSettings.mode} style={styles.panel}>
+          {openedStudy && <PanelDrawing openedStudy={openedStudy} viewSettings={viewSettings} />}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+function PanelDrawing({ openedStudy: { study, analysis, image }, viewSettings }) {
+  const { renderer } = useStore();
+  const drawPanel = useCallback(
+    (canvas, size) => {
+      const view = createView(analysis, viewSettings);
+      drawStudyView(renderer, canvas, { image, view, rect: getCoverRect(study, size) });
+    },
+    [renderer, study, analysis, image, viewSettings],
+  );
+  return <SkiaDrawing draw={drawPanel} style={StyleSheet.absoluteFill} />;
+}
+
+const styles = StyleSheet.create({
+  triptych: { flexDirection: 'row', gap: 6 },
+  panel: {
+    flex: 1,
+    overflow: 'hidden',
+    borderRadius: radii.card,
+    backgroundColor: colors.control,
+  },
+});

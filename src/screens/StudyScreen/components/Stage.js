@@ -1,0 +1,103 @@
+// The picture in its current view, whole, on neutral gray. Hold it for the original; tap to zoom.
+import { useObservable, useSelector } from '@legendapp/state/react';
+import { useCallback } from 'react';
+import { ActivityIndicator, Pressable, StyleSheet, View } from 'react-native';
+import { IconButton } from '../../../components/IconButton';
+import { SkiaDrawing } from '../../../components/SkiaDrawing';
+import { colors, MIN_TOUCH_SIZE, radii, spacing } from '../../../constants/theme';
+import { useStore } from '../../../hooks/useStore';
+import { createView } from '../../../rendering/createView';
+import { drawStudyView } from '../../../rendering/drawStudyView';
+import { fitRect } from '../../../rendering/fitRect';
+import { describeView } from '../../../studies/describeView';
+import { useZoom } from '../useZoom';
+import { StageCaption } from './StageCaption';
+import { ZoomedView } from './ZoomedView';
+
+const HOLD_DELAY_MS = 220;
+
+export function Stage({ studyState, onOpenEasel, style }) {
+  const { openedStudy, analysis, viewSettings$, view$ } = studyState;
+  const { renderer } = useStore();
+  const isHeld$ = useObservable(false);
+  const zoom = useZoom(studyState);
+  const summary = useSelector(() => describeView(analysis, viewSettings$.get(), view$.get()));
+
+  const drawStage = useCallback(
+    (canvas, size) => {
+      const view = isHeld$.get()
+        ? createView(analysis, { ...viewSettings$.get(), mode: 'original', highlight: null })
+        : view$.get();
+      const { image, study } = openedStudy;
+      drawStudyView(renderer, canvas, { image, view, rect: fitRect(study, size) });
+    },
+    [renderer, openedStudy, analysis, viewSettings$, view$, isHeld$],
+  );
+
+  return (
+    <View style={[styles.stage, style]}>
+      <Pressable
+        role="img"
+        aria-label={summary}
+        accessibilityHint="Press and hold to see the original"
+        delayLongPress={HOLD_DELAY_MS}
+        onLongPress={() => isHeld$.set(true)}
+        onPressOut={() => isHeld$.set(false)}
+        onPress={zoom.openZoom}
+        style={styles.pictureArea}
+      >
+        <SkiaDrawing testID="study-view" draw={drawStage} style={styles.picture} />
+      </Pressable>
+      <View style={styles.controls}>
+        <IconButton
+          icon="grid-outline"
+          label="Easel tools"
+          size={19}
+          color={colors.inverseText}
+          onPress={onOpenEasel}
+          style={styles.roundButton}
+        />
+        <StageCaption studyState={studyState} isHeld$={isHeld$} />
+        {zoom.isRendering ? (
+          <ActivityIndicator
+            aria-label="Preparing zoom"
+            color={colors.inverseText}
+            style={styles.roundButton}
+          />
+        ) : (
+          <IconButton
+            icon="expand-outline"
+            label="Zoom"
+            size={20}
+            color={colors.inverseText}
+            onPress={zoom.openZoom}
+            style={styles.roundButton}
+          />
+        )}
+      </View>
+      {zoom.uri && <ZoomedView uri={zoom.uri} onClose={zoom.closeZoom} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stage: { backgroundColor: colors.stage },
+  pictureArea: { flex: 1, padding: spacing.lg - 2 },
+  picture: { flex: 1 },
+  controls: {
+    position: 'absolute',
+    right: 6,
+    bottom: 6,
+    left: 6,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    pointerEvents: 'box-none',
+  },
+  roundButton: {
+    width: MIN_TOUCH_SIZE,
+    height: MIN_TOUCH_SIZE,
+    borderRadius: radii.round,
+    backgroundColor: colors.scrim,
+  },
+});
