@@ -1,0 +1,86 @@
+// Scalar and list helpers that the features and the detectors share.
+
+export function clampValue(value, minimum, maximum) {
+  if (value < minimum) return minimum;
+  return value > maximum ? maximum : value;
+}
+
+/** Returns 0 at `start`, 1 at `end` and a linear blend between. `end` may be the smaller. */
+export function computeRamp(value, start, end) {
+  return clampValue((value - start) / (end - start), 0, 1);
+}
+
+/** Returns a Gaussian of `offset` that peaks at 1. */
+export function computeGaussian(offset, deviation) {
+  return Math.exp((-offset * offset) / (2 * deviation * deviation));
+}
+
+/** Maps a non-negative `value` into 0-1, with 0.5 at `midpoint`. */
+export function saturateValue(value, midpoint) {
+  return value > 0 ? value / (value + midpoint) : 0;
+}
+
+export function computeMean(values) {
+  const count = values.length;
+  let sum = 0;
+  for (let i = 0; i < count; i++) sum += values[i];
+  return sum / count;
+}
+
+/** Returns the first item with the greatest `getValue(item)`, or undefined for an empty list. */
+export function findMaximum(items, getValue) {
+  let bestItem;
+  let bestValue = -Infinity;
+  for (let i = 0; i < items.length; i++) {
+    const value = getValue(items[i]);
+    if (value > bestValue) {
+      bestItem = items[i];
+      bestValue = value;
+    }
+  }
+  return bestItem;
+}
+
+/** Rounds to the three decimals that the analysis record stores. */
+export function roundFraction(value) {
+  return Math.round(value * 1000) / 1000;
+}
+
+/**
+ * Maximizes `getValue(parameters)` by steepest ascent from the best of `starts`, changing one
+ * named parameter at a time by each of `stepSizes` in turn. Returns `{ parameters, value }`.
+ */
+export function maximizeParameters(getValue, starts, stepSizes) {
+  const parameters = { ...findMaximum(starts, getValue) };
+  const names = Object.keys(parameters);
+  let value = getValue(parameters);
+  for (const stepSize of stepSizes) {
+    let bestMove;
+    do {
+      bestMove = null;
+      for (const name of names) {
+        const current = parameters[name];
+        for (const moved of [current - stepSize, current + stepSize]) {
+          parameters[name] = moved;
+          const movedValue = getValue(parameters);
+          if (movedValue > value + 1e-6) {
+            value = movedValue;
+            bestMove = { name, moved };
+          }
+        }
+        parameters[name] = current;
+      }
+      if (bestMove) parameters[bestMove.name] = bestMove.moved;
+    } while (bestMove);
+  }
+  return { parameters, value };
+}
+
+/** Returns every combination of the listed values: `{ x: [1, 2] }` gives `[{ x: 1 }, { x: 2 }]`. */
+export function listCombinations(valuesByName) {
+  return Object.entries(valuesByName).reduce(
+    (combinations, [name, values]) =>
+      combinations.flatMap((partial) => values.map((value) => ({ ...partial, [name]: value }))),
+    [{}],
+  );
+}
