@@ -17,6 +17,8 @@ export async function createAppStore(services) {
     loadEntitlement(services),
     loadLibrary(services.files),
   ]);
+  // Not awaited, and started last so that it does not delay the steps above.
+  library.loadAllStudies();
 
   return {
     services,

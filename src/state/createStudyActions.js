@@ -40,7 +40,7 @@ export function createStudyActions(context, library, isPremium$) {
 
   /** Runs `task(entry)` after the study's earlier tasks, or `handleMissing()` if it is gone. */
   async function runStudyTask(studyId, task, handleMissing = rejectMissingStudy) {
-    if (!library.findEntry(studyId)) await library.waitUntilLoaded();
+    if (!library.findEntry(studyId)) await library.loadAllStudies();
     const entry = library.findEntry(studyId);
     if (!entry) return handleMissing(studyId);
     return entry.enqueueTask(async () => {
@@ -64,7 +64,7 @@ export function createStudyActions(context, library, isPremium$) {
   }
 
   async function addStudy(request) {
-    await library.waitUntilLoaded();
+    await library.loadAllStudies();
     const studyCount = library.studyCount$.peek();
     if (!canCreateStudy(studyCount, isPremium$.peek())) {
       throw new StudyError('studyLimit', `studyCount is ${studyCount} on the free tier.`);

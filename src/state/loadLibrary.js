@@ -73,13 +73,14 @@ export async function loadLibrary(files) {
 
   clearStagingDirectory(files);
   await loadPage();
-  const remainingPages = loadRemainingPages();
+  let remainingPages = null;
 
   return {
     studies$,
     studyCount$,
     isLibraryLoaded$,
-    waitUntilLoaded: () => remainingPages,
+    /** The first call starts the background loading. Resolves when every study is listed. */
+    loadAllStudies: () => (remainingPages ??= loadRemainingPages()),
     findEntry: (studyId) => entries.get(studyId),
 
     addStudy(location, summary) {
