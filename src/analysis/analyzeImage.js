@@ -9,12 +9,6 @@ const TIME_SLICE_MS = 20;
 
 const yieldToEventLoop = () => new Promise((resolve) => setTimeout(resolve, 0));
 
-// React Native's AbortSignal has no throwIfAborted().
-function throwIfAborted(signal) {
-  if (!signal?.aborted) return;
-  throw Object.assign(new Error('The analysis was aborted'), { name: 'AbortError' });
-}
-
 /**
  * `input` is `{ samplePixels, grid }`, both RGBA. Resolves with the object that `analysisSchema`
  * describes. `onProgress` receives the finished fraction after each stage.
@@ -23,7 +17,7 @@ export async function analyzeImage(input, { signal, onProgress } = {}) {
   const stages = runAnalysisStages(input);
   let sliceStartMs = Date.now();
   for (let stageNumber = 1; ; stageNumber++) {
-    throwIfAborted(signal);
+    signal?.throwIfAborted();
     const { done, value } = stages.next();
     if (done) return { version: ANALYSIS_VERSION, ...value };
 
