@@ -1,0 +1,78 @@
+// Takes or imports a picture, then lets the painter crop it.
+import { Button } from '../../components/Button';
+import { LoadingMessage } from '../../components/LoadingMessage';
+import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { StatusMessage } from '../../components/StatusMessage';
+import { getErrorMessage } from '../../content/errorMessages';
+import { useStore } from '../../hooks/useStore';
+import { CropEditor } from './components/CropEditor';
+import { useCropPreview } from './useCropPreview';
+import { useImagePick } from './useImagePick';
+
+const SOURCES = {
+  camera: {
+    title: 'Camera',
+    icon: 'camera-outline',
+    waitingLabel: 'Opening the camera…',
+    deniedTitle: 'Camera access is off',
+    deniedDetail:
+      'Allow the camera in Settings to photograph a subject or your own painting. Pictures stay on this device.',
+    retryLabel: 'Take another photo',
+    otherSource: 'library',
+    otherSourceLabel: 'Import a picture instead',
+  },
+  library: {
+    title: 'Import',
+    icon: 'images-outline',
+    waitingLabel: 'Getting your picture…',
+    deniedTitle: 'Photo access is off',
+    deniedDetail:
+      'Allow photos in Settings to choose a reference or a master painting. Pictures stay on this device.',
+    retryLabel: 'Choose another picture',
+    otherSource: 'camera',
+    otherSourceLabel: 'Use the camera instead',
+  },
+};
+
+export default function CaptureScreen({ navigation, route }) {
+  const { services } = useStore();
+  const { source, pickedImage, isDenied, error: pickError, startPick } = useImagePick(route.params);
+  const { preview, error: previewError, claimPickedFile } = useCropPreview(pickedImage);
+  const error = pickError ?? previewError;
+  const texts = SOURCES[source];
+
+  function confirmCrop(crop) {
+    if (claimPickedFile()) navigation.replace('Analysing', { pickedImage, source, crop });
+  }
+
+  if (preview) return <CropEditor preview={preview} onConfirm={confirmCrop} />;
+
+  const otherSourceButton = (
+    <Button
+      variant="secondary"
+      label={texts.otherSourceLabel}
+      onPress={() => startPick(texts.otherSource)}
+    />
+  );
+  return (
+    <Screen>
+      <ScreenHeader title={texts.title} />
+      {isDenied && (
+        <StatusMessage icon={texts.icon} title={texts.deniedTitle} detail={texts.deniedDetail}>
+          <Button label="Open Settings" onPress={() => services.openSettings()} />
+          {otherSourceButton}
+        </StatusMessage>
+      )}
+      {error && (
+        <StatusMessage icon="alert-circle-outline" {...getErrorMessage(error)}>
+          <Button label={texts.retryLabel} onPress={() => startPick(source)} />
+          {otherSourceButton}
+        </StatusMessage>
+      )}
+      {!isDenied && !error && (
+        <LoadingMessage label={pickedImage ? 'Preparing your picture…' : texts.waitingLabel} />
+      )}
+    </Screen>
+  );
+}

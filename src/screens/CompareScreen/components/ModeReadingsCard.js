@@ -1,0 +1,65 @@
+// The current mode's controls, and what it shows in each study.
+import { StyleSheet, View } from 'react-native';
+import { Card } from '../../../components/Card';
+import { SwitchRow } from '../../../components/SwitchRow';
+import { ThresholdMethodSelector } from '../../../components/ThresholdMethodSelector';
+import { ToggleChip } from '../../../components/ToggleChip';
+import { ValueStepSelector } from '../../../components/ValueStepSelector';
+import { spacing } from '../../../constants/theme';
+import { useIsPremium } from '../../../hooks/useIsPremium';
+import { requiresPremium } from '../../../studies/tierRules';
+import { MODE_READINGS } from './modeReadings';
+import { SideColumns } from './SideColumns';
+
+export function ModeReadingsCard({
+  sides,
+  viewSettings: { mode, valueSteps, thresholdMethod, tinted },
+  hasSameThresholds,
+  onChangeViewSettings,
+  onChangeSameThresholds,
+}) {
+  const isPremium = useIsPremium();
+  const Reading = MODE_READINGS[mode];
+  if (!Reading) return null;
+
+  return (
+    <Card>
+      {mode === 'values' && (
+        <>
+          <SwitchRow
+            label="Same thresholds"
+            detail="Read the second with the first's bands"
+            isOn={hasSameThresholds}
+            onChange={onChangeSameThresholds}
+          />
+          <ValueStepSelector
+            valueSteps={valueSteps}
+            onChange={(value) => onChangeViewSettings({ valueSteps: value })}
+          />
+          <View style={styles.methodRow}>
+            <ThresholdMethodSelector
+              thresholdMethod={thresholdMethod}
+              onChange={(value) => onChangeViewSettings({ thresholdMethod: value })}
+            />
+            <ToggleChip
+              label="Tinted"
+              isOn={tinted}
+              isLocked={!isPremium && requiresPremium({ tinted: true })}
+              onChange={(value) => onChangeViewSettings({ tinted: value })}
+            />
+          </View>
+        </>
+      )}
+      <SideColumns sides={sides} Reading={Reading} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  methodRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+  },
+});

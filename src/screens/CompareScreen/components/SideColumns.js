@@ -1,0 +1,35 @@
+// The same reading of both studies, each under its name: in two columns, or stacked for large text.
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { spacing } from '../../../constants/theme';
+import { SideBadge } from './SideBadge';
+
+const MAX_TWO_COLUMN_FONT_SCALE = 1.3;
+
+/** @param Reading a component that receives one `side` */
+export function SideColumns({ sides, Reading }) {
+  const isStacked = useWindowDimensions().fontScale > MAX_TWO_COLUMN_FONT_SCALE;
+  return (
+    <View style={[styles.columns, !isStacked && styles.row]}>
+      {sides.map((side, index) => (
+        <View key={index} style={[styles.column, !isStacked && styles.fill]}>
+          <View style={[styles.row, styles.heading]}>
+            <SideBadge index={index} />
+            <AppText variant="note" isSecondary numberOfLines={1} style={styles.fill}>
+              {side.study.name}
+            </AppText>
+          </View>
+          <Reading side={side} />
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  columns: { gap: spacing.lg },
+  column: { gap: spacing.sm },
+  row: { flexDirection: 'row' },
+  fill: { flex: 1 },
+  heading: { alignItems: 'center', gap: 6 },
+});

@@ -1,0 +1,46 @@
+// Covers the screen with the analysed studies, to choose one. Mount it to open it.
+import { useSelector } from '@legendapp/state/react';
+import { useMemo } from 'react';
+import { StyleSheet } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
+import { Button } from '../../../components/Button';
+import { Screen } from '../../../components/Screen';
+import { ScreenHeader } from '../../../components/ScreenHeader';
+import { StatusMessage } from '../../../components/StatusMessage';
+import { StudyGrid } from '../../../components/StudyGrid';
+import { useBackDismissal } from '../../../hooks/useBackDismissal';
+import { useStore } from '../../../hooks/useStore';
+
+/** @param onSelect receives the chosen summary */
+export function StudyPicker({ title, excludedIds, onSelect, onClose }) {
+  const allStudies = useSelector(useStore().studies$);
+  const studies = useMemo(
+    () => allStudies.filter(({ id, status }) => status === 'ready' && !excludedIds.includes(id)),
+    [allStudies, excludedIds],
+  );
+  useBackDismissal(onClose);
+
+  return (
+    <Animated.View
+      aria-modal
+      entering={FadeIn.duration(140)}
+      onAccessibilityEscape={onClose}
+      style={StyleSheet.absoluteFill}
+    >
+      <Screen>
+        <ScreenHeader title={title} isModal />
+        {studies.length > 0 ? (
+          <StudyGrid studies={studies} onPressStudy={onSelect} />
+        ) : (
+          <StatusMessage
+            icon="images-outline"
+            title="No other studies yet"
+            detail="Analyse another picture from your library, and it will appear here."
+          >
+            <Button variant="secondary" label="Back to Compare" onPress={onClose} />
+          </StatusMessage>
+        )}
+      </Screen>
+    </Animated.View>
+  );
+}

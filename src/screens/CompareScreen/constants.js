@@ -1,0 +1,3 @@
+// What the Compare screen calls its two studies, by index.
+
+export const ORDINALS = ['first', 'second'];
