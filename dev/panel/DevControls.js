@@ -1,0 +1,74 @@
+// Switches the fake billing and loads the sample studies.
+import { useReducer } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../src/components/AppText';
+import { Button } from '../../src/components/Button';
+import { ErrorNotice } from '../../src/components/ErrorNotice';
+import { IconButton } from '../../src/components/IconButton';
+import { SegmentedControl } from '../../src/components/SegmentedControl';
+import { SwitchRow } from '../../src/components/SwitchRow';
+import { colors, radii, spacing } from '../../src/constants/theme';
+import { getErrorMessage } from '../../src/content/errorMessages';
+import { useAsyncAction } from '../../src/hooks/useAsyncAction';
+import { BILLING_BEHAVIORS } from '../fakeBilling';
+import { loadSampleStudies } from '../samples/loadSampleStudies';
+
+const BEHAVIOR_OPTIONS = BILLING_BEHAVIORS.map((behavior) => ({
+  value: behavior,
+  label: behavior[0].toUpperCase() + behavior.slice(1),
+}));
+
+export function DevControls({ store, billing, onClose, onHide }) {
+  // The fake holds the state; this only shows it again after a change.
+  const [, renderAgain] = useReducer((renderCount) => renderCount + 1, 0);
+  const loading = useAsyncAction(async () => {
+    await loadSampleStudies(store);
+    onClose();
+  });
+
+  return (
+    <View style={styles.card}>
+      <View style={styles.titleRow}>
+        <AppText role="heading" variant="section">
+          Developer tools
+        </AppText>
+        <IconButton icon="close" label="Close developer tools" onPress={onClose} />
+      </View>
+      <AppText variant="rowTitle">Fake store</AppText>
+      <SegmentedControl
+        label="Fake store behavior"
+        options={BEHAVIOR_OPTIONS}
+        value={billing.getBehavior()}
+        onChange={(behavior) => {
+          billing.setBehavior(behavior);
+          renderAgain();
+        }}
+      />
+      <SwitchRow
+        label="Premium is owned"
+        detail="Restore purchase then unlocks it."
+        isOn={billing.getOwned()}
+        onChange={(isOwned) => {
+          billing.setOwned(isOwned);
+          renderAgain();
+        }}
+      />
+      {loading.error && <ErrorNotice {...getErrorMessage(loading.error)} />}
+      <Button label="Load sample studies" isBusy={loading.isPending} onPress={loading.runAction} />
+      <Button label="Hide until reload" variant="secondary" onPress={onHide} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    width: '100%',
+    maxWidth: 420,
+    gap: spacing.sm,
+    padding: spacing.lg,
+    borderRadius: radii.dialog,
+    backgroundColor: colors.card,
+  },
+  titleRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+});
