@@ -1,5 +1,5 @@
 // Tests the whole pipeline: its result on any input, its progress, and cancellation.
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import {
   createFlatSample,

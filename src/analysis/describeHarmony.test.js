@@ -1,5 +1,5 @@
 // Tests the title and the sentence of the harmony card.
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import {
   createFlatSample,

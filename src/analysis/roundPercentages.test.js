@@ -1,5 +1,5 @@
 // Tests the rounding of displayed percentages.
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { PROPERTY_OPTIONS } from '../../tests/support/pixelSamples';
 import { sumValues } from './arithmetic';

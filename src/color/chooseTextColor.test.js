@@ -1,6 +1,6 @@
 // Tests the contrast of text on a swatch.
 import { wcagContrast } from 'culori';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { PROPERTY_OPTIONS, rgbArbitrary } from '../../tests/support/pixelSamples';
 import { chooseTextColor } from './chooseTextColor';

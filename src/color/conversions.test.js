@@ -2,7 +2,7 @@
 import { readFileSync } from 'node:fs';
 
 import { parse } from 'csv-parse/sync';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import {
   convertHexToLab,

@@ -1,5 +1,5 @@
 // Tests the pigment table and the search in it.
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { convertHexToLab, PROPERTY_OPTIONS, rgbArbitrary } from '../../tests/support/pixelSamples';
 import PIGMENTS from '../content/pigments.json';

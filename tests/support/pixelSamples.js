@@ -1,5 +1,5 @@
 // Synthetic RGBA pixel samples for the tests of the color analysis.
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { convertHexToRgb, convertRgbToLab } from '../../src/color/conversions';
 

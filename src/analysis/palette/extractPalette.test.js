@@ -1,5 +1,5 @@
 // Tests the palette of synthetic samples with known colors and counts.
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import {
   findReferencePalette,

@@ -1,5 +1,5 @@
 // Tests the histogram, thresholds and bands together, against the pixels that they summarize.
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import {
   createFlatSample,
