@@ -7,8 +7,8 @@ const PIGMENTS_BY_ID = new Map(PIGMENTS.map((pigment) => [pigment.id, pigment]))
 // CIEDE2000 divides the L* difference by at most this, and its other terms only add.
 const MAX_LIGHTNESS_DIVISOR = 1.75;
 
-const MAX_CLOSE_DELTA_E = 3;
-const MAX_NEAR_DELTA_E = 7;
+const MAX_CLOSE_DELTA_E = 4;
+const MAX_NEAR_DELTA_E = 8;
 
 /** Returns `{ id, name, hex, lab, colorIndex }`. */
 export function getPigment(id) {

@@ -40,9 +40,9 @@ test('matches a sky blue to a blue, not to a white', () => {
 });
 
 test.each([
-  [3, 'close match'],
-  [7, 'near match'],
-  [7.01, 'loose match'],
+  [4, 'close match'],
+  [8, 'near match'],
+  [8.01, 'loose match'],
 ])('words a difference of %d as "%s"', (deltaE, expectedText) => {
   expect(describePigmentMatch(deltaE)).toBe(expectedText);
 });
