@@ -1,27 +1,19 @@
 // Area-averaged reduction on the CPU.
 import { renderToImage } from './renderToImage';
-import { getBounds, getImageSize, getLongEdge } from './sizes';
+import { getImageSize, getLongEdge, scaleSize } from './sizes';
 import { withDisposal } from './withDisposal';
 
-/** A reduction by a power of two reads one of Skia's mipmaps, which are fast box filters. */
-function resampleImage(renderer, image, size) {
+/**
+ * Returns a raster image of `size`, sampled bilinearly from the nearest of Skia's mipmaps, which are
+ * fast box filters. The caller disposes it.
+ */
+export function resampleImage(renderer, image, size) {
   const { FilterMode, MipmapMode } = renderer.skia;
-  return renderToImage(renderer, size, (canvas) =>
-    canvas.drawImageRectOptions(
-      image,
-      getBounds(getImageSize(image)),
-      getBounds(size),
-      FilterMode.Linear,
-      MipmapMode.Nearest,
-    ),
-  );
-}
-
-function scaleSize({ width, height }, scale) {
-  return {
-    width: Math.max(1, Math.floor(width * scale)),
-    height: Math.max(1, Math.floor(height * scale)),
-  };
+  return renderToImage(renderer, size, (canvas) => {
+    // drawImageRectOptions would ignore the mipmap mode, because its source rect is strict.
+    canvas.scale(size.width / image.width(), size.height / image.height());
+    canvas.drawImageOptions(image, 0, 0, FilterMode.Linear, MipmapMode.Nearest);
+  });
 }
 
 /**
@@ -35,10 +27,11 @@ export function downscaleImage(renderer, image, size) {
   const imageSize = getImageSize(image);
   const octaveCount = Math.log2(getLongEdge(imageSize) / getLongEdge(size));
   const halvingCount = Math.max(0, Math.floor(octaveCount) - 1);
+  const mipmapSize = scaleSize(imageSize, 2 ** -halvingCount, Math.floor);
   const multiple = 2 ** Math.ceil(octaveCount - halvingCount);
 
   return withDisposal((track) => {
-    const halved = track(resampleImage(renderer, image, scaleSize(imageSize, 2 ** -halvingCount)));
+    const halved = track(resampleImage(renderer, image, mipmapSize));
     const aligned = track(resampleImage(renderer, halved, scaleSize(size, multiple)));
     return resampleImage(renderer, aligned, size);
   });

@@ -3,12 +3,20 @@ import { withDisposal } from './withDisposal';
 
 const MISSING_GLYPH_ID = 0;
 const DEFAULT_WIDTH_PER_FONT_SIZE = 100;
-const ALIGNMENT_FRACTIONS = { left: 0, center: 0.5, right: 1 };
+const ALIGNMENTS = {
+  left: { textAlignName: 'Left', widthFraction: 0 },
+  center: { textAlignName: 'Center', widthFraction: 0.5 },
+  right: { textAlignName: 'Right', widthFraction: 1 },
+};
 
-function buildParagraph({ skia, fontProvider }, text, { fontSize, color, weight, maxLines }) {
+function buildParagraph({ skia, fontProvider }, text, options) {
   const { Skia } = skia;
+  const { fontSize, color, textAlign, weight = 'regular', maxLines = 1 } = options;
   const textStyle = { fontSize, fontFamilies: [weight], color: Skia.Color(color) };
-  const builder = Skia.ParagraphBuilder.Make({ maxLines, ellipsis: '…', textStyle }, fontProvider);
+  const builder = Skia.ParagraphBuilder.Make(
+    { textAlign, maxLines, ellipsis: '…', textStyle },
+    fontProvider,
+  );
   const paragraph = builder.pushStyle(textStyle).addText(text).build();
   // Only CanvasKit's builder has this method; the native one is garbage-collected.
   builder.dispose?.();
@@ -21,14 +29,16 @@ function buildParagraph({ skia, fontProvider }, text, { fontSize, color, weight,
  * `weight` is 'regular' or 'bold'.
  */
 export function drawText(renderer, canvas, text, options) {
-  const { x, top, centerY, fontSize, color, weight = 'regular', alignment = 'left' } = options;
-  const { maxWidth = DEFAULT_WIDTH_PER_FONT_SIZE * fontSize, maxLines = 1 } = options;
+  const { x, top, centerY, fontSize, alignment = 'left' } = options;
+  const { maxWidth = DEFAULT_WIDTH_PER_FONT_SIZE * fontSize } = options;
+  const { textAlignName, widthFraction } = ALIGNMENTS[alignment];
+  const textAlign = renderer.skia.TextAlign[textAlignName];
   withDisposal((track) => {
-    const paragraph = track(buildParagraph(renderer, text, { fontSize, color, weight, maxLines }));
+    const paragraph = track(buildParagraph(renderer, text, { ...options, textAlign }));
     paragraph.layout(maxWidth);
     paragraph.paint(
       canvas,
-      x - ALIGNMENT_FRACTIONS[alignment] * paragraph.getLongestLine(),
+      x - widthFraction * maxWidth,
       top ?? centerY - paragraph.getHeight() / 2,
     );
   });

@@ -13,13 +13,21 @@ export function getBounds({ width, height }) {
   return { x: 0, y: 0, width, height };
 }
 
-/** Scales `size` to whole pixels, at least 1 each way, with a long edge of exactly `longEdge`. */
-export function scaleToLongEdge(size, longEdge) {
-  const scale = longEdge / getLongEdge(size);
+/** Returns the side of a square with the area of the size. */
+export function getMeanSide({ width, height }) {
+  return Math.sqrt(width * height);
+}
+
+/** Scales a size to whole pixels, at least 1 each way. */
+export function scaleSize({ width, height }, scale, roundLength = Math.round) {
   return {
-    width: Math.max(1, Math.round(size.width * scale)),
-    height: Math.max(1, Math.round(size.height * scale)),
+    width: Math.max(1, roundLength(width * scale)),
+    height: Math.max(1, roundLength(height * scale)),
   };
+}
+
+export function scaleToLongEdge(size, longEdge) {
+  return scaleSize(size, longEdge / getLongEdge(size));
 }
 
 /** Like `scaleToLongEdge`, but never enlarges. */

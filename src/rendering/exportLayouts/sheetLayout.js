@@ -59,7 +59,7 @@ export function layoutSheetPage(options) {
     cellWidth,
     tileRects: Array.from({ length: options.viewCount }, (_, index) => ({
       ...tile,
-      x: MARGIN + (index % columnCount) * (cellWidth + TILE_GAP),
+      x: MARGIN + (index % columnCount) * (cellWidth + TILE_GAP) + tile.x,
       y: gridTop + Math.floor(index / columnCount) * rowPitch,
     })),
   };
@@ -99,7 +99,8 @@ function drawTiles(renderer, canvas, { tileRects, cellWidth }, { image, views })
     const rect = tileRects[index];
     drawStudyView(renderer, canvas, { image, view, rect });
     drawText(renderer, canvas, describeView(view), {
-      x: rect.x,
+      x: rect.x + rect.width / 2,
+      alignment: 'center',
       top: rect.y + rect.height + 6,
       maxWidth: cellWidth,
       maxLines: 2,

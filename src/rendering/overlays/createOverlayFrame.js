@@ -1,4 +1,5 @@
 // The coordinate system of the lines and markers over an image.
+import { getMeanSide } from '../sizes';
 
 // At this many units a side, one unit is about a point on a phone's stage.
 const UNITS_PER_SIDE = 340;
@@ -11,7 +12,7 @@ const UNITS_PER_SIDE = 340;
 export function createOverlayFrame(rect, isFlipped) {
   return {
     rect,
-    unit: Math.sqrt(rect.width * rect.height) / UNITS_PER_SIDE,
+    unit: getMeanSide(rect) / UNITS_PER_SIDE,
     mapPoint: ({ x, y }) => ({
       x: rect.x + (isFlipped ? 1 - x : x) * rect.width,
       y: rect.y + y * rect.height,

@@ -17,16 +17,6 @@ half4 main(float2 position) {
 }
 `;
 
-/** Each channel is 1 where L* is at or above that channel's threshold. */
-export const THRESHOLD_MASKS_SKSL = `
-uniform shader lightnessMap;
-uniform float3 thresholds;
-half4 main(float2 position) {
-  float lightness = dot(lightnessMap.eval(position).rg, float2(255, 1));
-  return half4(step(thresholds, float3(lightness)), 1);
-}
-`;
-
 // A blurred threshold mask is the share of the neighborhood at or above that threshold, and its
 // alpha is the share inside the image. A band's votes are the difference of two such shares.
 export const SIMPLIFIED_BANDS_SKSL = `
