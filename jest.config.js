@@ -19,15 +19,6 @@ const sharedConfig = {
   sandboxInjectedGlobals: ['Math'],
 };
 
-function createBabelTransform(platform) {
-  const options = {
-    configFile: false,
-    presets: [require.resolve('expo/internal/babel-preset')],
-    caller: { name: 'metro', bundler: 'jest', platform },
-  };
-  return { '\\.[jt]sx?$': [require.resolve('babel-jest'), options] };
-}
-
 function matchTests(suffix) {
   return [`<rootDir>/{${TEST_ROOTS}}/**/*${suffix}`];
 }
@@ -41,7 +32,6 @@ function createPhoneProject(platform) {
     resolver: 'react-native-reanimated/jest/resolver',
     moduleNameMapper: { '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src' },
     transform: {
-      ...createBabelTransform(platform),
       '\\.ttf$': `${PHONE_SETUP_DIRECTORY}/fontTransformer.js`,
     },
     transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
@@ -62,7 +52,6 @@ module.exports = {
       ...sharedConfig,
       displayName: 'node',
       testEnvironment: 'node',
-      transform: createBabelTransform('ios'),
       testMatch: matchTests('.test.js'),
       testPathIgnorePatterns: ['\\.phone\\.test\\.js$'],
       transformIgnorePatterns: ['/node_modules/(?!culori/)'],

@@ -42,3 +42,33 @@ export function listFlatColors({ pixels }, minAreaFraction = 0.04) {
 export function getChannelSpread(rgb) {
   return Math.max(...rgb) - Math.min(...rgb);
 }
+
+/** The largest channel spread of any pixel: 0 for an image of pure grays. */
+export function findMaxChannelSpread({ pixels }) {
+  let maxSpread = 0;
+  for (let offset = 0; offset < pixels.length; offset += 4) {
+    maxSpread = Math.max(maxSpread, getChannelSpread(pixels.subarray(offset, offset + 3)));
+  }
+  return maxSpread;
+}
+
+/** Returns the centroid of the pixels of color `rgb`, relative to the image's center. */
+function findColorOffset({ width, height, pixels }, rgb) {
+  const sum = { x: 0, y: 0, pixelCount: 0 };
+  for (let index = 0; index < width * height; index += 1) {
+    if (rgb.some((value, channel) => Math.abs(pixels[4 * index + channel] - value) > 2)) continue;
+    sum.x += index % width;
+    sum.y += Math.floor(index / width);
+    sum.pixelCount += 1;
+  }
+  if (sum.pixelCount === 0) throw new Error(`No pixel has the color rgb(${rgb}).`);
+  return { x: sum.x / sum.pixelCount - width / 2, y: sum.y / sum.pixelCount - height / 2 };
+}
+
+/** The angle at the image's center between the areas of two colors, from 0° to 180°. */
+export function measureAngleBetweenColors(image, rgbColors) {
+  const [first, second] = rgbColors.map((rgb) => findColorOffset(image, rgb));
+  const crossProduct = first.x * second.y - first.y * second.x;
+  const dotProduct = first.x * second.x + first.y * second.y;
+  return Math.abs((Math.atan2(crossProduct, dotProduct) * 180) / Math.PI);
+}

@@ -3,5 +3,5 @@ export { goBack, pressControl, returnToForeground } from './actions';
 export { device } from './device';
 export { clearFileSystem, listFileUris, readFileBytes } from './native/fileSystem';
 export { setWindowSize } from './native/layout';
-export { readDrawing } from './readDrawing';
+export { readDrawing, waitForDrawing, waitForNextFrame } from './readDrawing';
 export { addStudy, renderApp } from './renderApp';

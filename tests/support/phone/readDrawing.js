@@ -1,5 +1,6 @@
 // Reads the pixels of an on-screen <SkiaDrawing>.
 import { AlphaType, ColorType, Skia } from '@shopify/react-native-skia';
+import { waitFor } from '@testing-library/react-native';
 
 import { estimateSize } from './native/layout';
 
@@ -27,4 +28,18 @@ export function readDrawing(element) {
   });
   surface.dispose();
   return { ...size, pixels };
+}
+
+/** Resolves like `readDrawing` once the drawing has been laid out and drawn. */
+export function waitForDrawing(element) {
+  return waitFor(() => {
+    const drawing = readDrawing(element);
+    if (!drawing.pixels.some(Boolean)) throw new Error('The drawing in element is empty.');
+    return drawing;
+  });
+}
+
+/** A drawing follows a change on the next frame. Await this before asserting that it is unchanged. */
+export function waitForNextFrame() {
+  return new Promise((resolve) => requestAnimationFrame(resolve));
 }

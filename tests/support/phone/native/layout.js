@@ -32,20 +32,31 @@ export function estimateSize(style) {
   };
 }
 
-function reportLayout() {
-  const { onLayout, onContentSizeChange, style } = this.props;
-  if (!onLayout && !onContentSizeChange) return;
+function reportLayout(view) {
+  const { onLayout, onContentSizeChange, style } = view.props;
   const { width, height } = estimateSize(style);
-  if (width === this.reportedSize?.width && height === this.reportedSize.height) return;
-  this.reportedSize = { width, height };
+  if (width === view.reportedSize?.width && height === view.reportedSize.height) return;
+  view.reportedSize = { width, height };
   onLayout?.({ nativeEvent: { layout: { x: 0, y: 0, width, height } }, persist() {} });
   onContentSizeChange?.(width, height);
 }
 
+/** As on a phone, the events arrive after the commit, when every ref is attached. */
+function scheduleLayout() {
+  if (!this.props.onLayout && !this.props.onContentSizeChange) return;
+  Promise.resolve().then(() => this.isUnmounted || reportLayout(this));
+}
+
 export function installLayout() {
   for (const { prototype } of [View, ScrollView]) {
-    prototype.componentDidMount = reportLayout;
-    prototype.componentDidUpdate = reportLayout;
+    prototype.componentDidMount = function componentDidMount() {
+      this.isUnmounted = false;
+      scheduleLayout.call(this);
+    };
+    prototype.componentDidUpdate = scheduleLayout;
+    prototype.componentWillUnmount = function componentWillUnmount() {
+      this.isUnmounted = true;
+    };
   }
 }
 
