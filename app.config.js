@@ -3,7 +3,6 @@ const { version } = require('./package.json');
 
 const isDevelopment = process.env.APP_VARIANT === 'development';
 const applicationId = isDevelopment ? 'app.underpaint.dev' : 'app.underpaint';
-const BACKGROUND_COLOR = '#F6F7F9';
 
 const PHOTOS_PERMISSION_TEXT =
   'Choose a painting or a reference photo to study. Your pictures stay on this device.';
@@ -46,7 +45,7 @@ module.exports = {
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/monochrome-icon.png',
-      backgroundColor: BACKGROUND_COLOR,
+      backgroundColor: '#1F2328',
     },
   },
   plugins: [
@@ -71,7 +70,7 @@ module.exports = {
     ],
     [
       'expo-splash-screen',
-      { image: './assets/splash-icon.png', imageWidth: 160, backgroundColor: BACKGROUND_COLOR },
+      { image: './assets/splash-icon.png', imageWidth: 160, backgroundColor: '#F6F7F9' },
     ],
     './plugins/withAndroidBackupExclusion',
     './plugins/withIosBackupExclusion',

@@ -2,8 +2,15 @@
 
 const BASE_URL = '/canvaskit/';
 
+/** Skia's web view draws sRGB values but tags its canvas Display P3, which oversaturates them. */
+function keepWebGlCanvasesSrgb() {
+  const descriptor = { get: () => 'srgb', set() {} };
+  Object.defineProperty(WebGL2RenderingContext.prototype, 'drawingBufferColorSpace', descriptor);
+}
+
 /** Uses a script element: importing Skia's own loader would break the phone bundle. */
 export async function loadCanvasKit() {
+  keepWebGlCanvasesSrgb();
   await new Promise((resolve, reject) => {
     const script = document.createElement('script');
     script.src = `${BASE_URL}canvaskit.js`;

@@ -1,29 +1,17 @@
 // Takes an image file through the app's own working copy, sampling and analysis.
 import { pathToFileURL } from 'node:url';
 
-import sharp from 'sharp';
-
 import { analyzeImage } from '../../src/analysis/analyzeImage';
 import { findThresholds, measureBands } from '../../src/analysis/values';
 import { FREE_VALUE_STEPS } from '../../src/constants/limits';
 import { decodeImage } from '../../src/rendering/decodeImage';
 import { readAnalysisInput } from '../../src/rendering/samplePixels';
 import { createWorkingCopy } from '../../src/studies/workingCopy';
-
-/** Like the phone's picker, reports 0x0 for a file whose header is unreadable. */
-async function describeFile(filePath) {
-  const { width = 0, height = 0 } = await sharp(filePath, { limitInputPixels: false })
-    .metadata()
-    .then(
-      (metadata) => metadata.autoOrient,
-      () => ({}),
-    );
-  return { uri: pathToFileURL(filePath).href, width, height };
-}
+import { readImageSize } from './readImageSize';
 
 async function sampleWorkingCopy(context, filePath) {
   const { files } = context.services;
-  const pickedImage = await describeFile(filePath);
+  const pickedImage = { uri: pathToFileURL(filePath).href, ...(await readImageSize(filePath)) };
   const workingCopy = await createWorkingCopy(context, { pickedImage, crop: null });
   const bytes = await files.readBytes(workingCopy.imageUri);
   files.remove(workingCopy.imageUri);

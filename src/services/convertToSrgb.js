@@ -16,15 +16,15 @@ const LINEAR_P3_TO_SRGB = [
 ];
 
 /** Display P3 is the only color-managed surface on offer: drawing on it converts any profile. */
-function convertToDisplayP3(image, trackObject) {
+function convertToDisplayP3(image, track) {
   const [width, height] = [image.width(), image.height()];
   const surface = Skia.Surface.MakeOffscreen(width, height, { colorSpace: 'display-p3' });
   if (!surface) throw new Error(`MakeOffscreen returned null for ${width}x${height}`);
-  const canvas = trackObject(surface).getCanvas();
+  const canvas = track(surface).getCanvas();
   canvas.clear(Skia.Color('white'));
   canvas.drawImage(image, 0, 0);
   surface.flush();
-  const p3Image = trackObject(trackObject(surface.makeImageSnapshot()).makeNonTextureImage());
+  const p3Image = track(track(surface.makeImageSnapshot()).makeNonTextureImage());
 
   // iOS drops the GPU work of a backgrounded app, which leaves the surface transparent.
   const alpha = readPixels({ skia }, p3Image, { width: 1, height: 1 })[3];
@@ -33,24 +33,24 @@ function convertToDisplayP3(image, trackObject) {
 }
 
 /** Display P3 and sRGB share one transfer function, so only the matrix changes the color. */
-function createP3ToSrgbPaint(trackObject) {
+function createP3ToSrgbPaint(track) {
   const { ColorFilter } = Skia;
   const filters = [
     ColorFilter.MakeSRGBToLinearGamma(),
     ColorFilter.MakeMatrix(LINEAR_P3_TO_SRGB),
     ColorFilter.MakeLinearToSRGBGamma(),
-  ].map(trackObject);
-  const paint = trackObject(Skia.Paint());
+  ].map(track);
+  const paint = track(Skia.Paint());
   paint.setColorFilter(
-    filters.reduce((inner, outer) => trackObject(ColorFilter.MakeCompose(outer, inner))),
+    filters.reduce((inner, outer) => track(ColorFilter.MakeCompose(outer, inner))),
   );
   return paint;
 }
 
 /** Draws `image`, in any color space, on an unmanaged `canvas` as sRGB values over white. */
 export function convertToSrgb(image, canvas) {
-  withDisposal((trackObject) => {
-    const p3Image = convertToDisplayP3(image, trackObject);
-    canvas.drawImage(p3Image, 0, 0, createP3ToSrgbPaint(trackObject));
+  withDisposal((track) => {
+    const p3Image = convertToDisplayP3(image, track);
+    canvas.drawImage(p3Image, 0, 0, createP3ToSrgbPaint(track));
   });
 }

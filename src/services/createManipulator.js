@@ -21,17 +21,16 @@ function convertToPixelRect(cropRect, { width, height }) {
   };
 }
 
-function addTransforms(context, decodedImage, { quarterTurns, cropRect, size }) {
-  const { width, height } = decodedImage;
-  const rotatedSize = quarterTurns % 2 ? { width: height, height: width } : { width, height };
-  if (quarterTurns) context.rotate(quarterTurns * 90);
-  if (cropRect) context.crop(convertToPixelRect(cropRect, rotatedSize));
-  if (size) context.resize(size);
+/** Maps a normalized rect of the rotated image back to the image before `quarterTurns`. */
+function undoRotation(rect, quarterTurns) {
+  if (quarterTurns === 0) return rect;
+  const { x, y, width, height } = rect;
+  return undoRotation({ x: y, y: 1 - x - width, width: height, height: width }, quarterTurns - 1);
 }
 
 export function createManipulator(imageManipulator) {
   /**
-   * Writes an upright copy of `uri`, without metadata, to the cache. The steps run in this order:
+   * Writes an upright copy of `uri`, without metadata, to the cache. Options:
    * - `maxEdge` bounds the long edge while decoding, and never upscales. It defaults to twice the
    *   long edge of `size`, or else to no bound.
    * - `quarterTurns` rotates clockwise.
@@ -47,22 +46,30 @@ export function createManipulator(imageManipulator) {
     const bounds = maxEdge ? { maxWidth: maxEdge, maxHeight: maxEdge } : undefined;
 
     const context = imageManipulator.manipulate(uri, bounds);
-    let decodedImage;
-    let transformedImage;
+    const imageRefs = [];
+    async function renderImageRef() {
+      const imageRef = await context.renderAsync().catch(rethrowWithCode('decodeFailed', uri));
+      imageRefs.push(imageRef);
+      return imageRef;
+    }
+
     try {
-      // Each decoder rounds the bounded size differently, so the crop uses the size it reports.
-      decodedImage = await context.renderAsync().catch(rethrowWithCode('decodeFailed', uri));
-      if (quarterTurns || cropRect || size) {
-        addTransforms(context, decodedImage, { quarterTurns, cropRect, size });
-        transformedImage = await context.renderAsync();
+      if (cropRect) {
+        // Each decoder rounds the bounded size differently, so the crop uses the size it reports.
+        // Cropping first keeps the rotation from copying the whole decoded source.
+        const decodedImage = await renderImageRef();
+        context.crop(convertToPixelRect(undoRotation(cropRect, quarterTurns), decodedImage));
       }
-      const savedImage = await (transformedImage ?? decodedImage)
+      if (quarterTurns) context.rotate(quarterTurns * 90);
+      if (size) context.resize(size);
+
+      const outputImage = await renderImageRef();
+      const savedImage = await outputImage
         .saveAsync({ format, compress: quality })
         .catch(rethrowWithCode('saveFailed', uri));
       return { uri: savedImage.uri, width: savedImage.width, height: savedImage.height };
     } finally {
-      transformedImage?.release();
-      decodedImage?.release();
+      imageRefs.forEach((imageRef) => imageRef.release());
       context.release();
     }
   }

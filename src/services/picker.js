@@ -18,24 +18,37 @@ const PICKER_OPTIONS = {
   preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Current,
 };
 
-const SOURCES = {
-  camera: {
-    needsPermission: true,
-    getPermission: getCameraPermissionsAsync,
-    requestPermission: requestCameraPermissionsAsync,
-    launchPicker: launchCameraAsync,
-  },
-  library: {
-    // Android's system picker needs no permission, and the manifest declares none to grant.
-    needsPermission: Platform.OS === 'ios',
-    getPermission: getMediaLibraryPermissionsAsync,
-    requestPermission: requestMediaLibraryPermissionsAsync,
-    launchPicker: launchImageLibraryAsync,
-  },
+const ANDROID_10_API_LEVEL = 29;
+const IS_WRITE_ONLY = true;
+
+const CAMERA_PERMISSION = {
+  getStatus: getCameraPermissionsAsync,
+  requestAccess: requestCameraPermissionsAsync,
+};
+const LIBRARY_PERMISSION = {
+  getStatus: getMediaLibraryPermissionsAsync,
+  requestAccess: requestMediaLibraryPermissionsAsync,
+};
+const STORAGE_PERMISSION = {
+  getStatus: () => getMediaLibraryPermissionsAsync(IS_WRITE_ONLY),
+  requestAccess: () => requestMediaLibraryPermissionsAsync(IS_WRITE_ONLY),
 };
 
-function isGranted(response) {
-  return response.granted || response.accessPrivileges === 'limited';
+function listPermissions(source) {
+  const isAndroid = Platform.OS === 'android';
+  // Android's system picker needs no permission, and the manifest declares none to grant.
+  if (source === 'library') return isAndroid ? [] : [LIBRARY_PERMISSION];
+  const needsStorage = isAndroid && Platform.Version < ANDROID_10_API_LEVEL;
+  return needsStorage ? [CAMERA_PERMISSION, STORAGE_PERMISSION] : [CAMERA_PERMISSION];
+}
+
+/** Asks one permission at a time, since the system shows one prompt at a time. */
+async function checkPermissions(source, getResponse) {
+  for (const permission of listPermissions(source)) {
+    const { granted, accessPrivileges } = await getResponse(permission);
+    if (!granted && accessPrivileges !== 'limited') return false;
+  }
+  return true;
 }
 
 /** Returns null for a cancelled, failed or absent `result`. */
@@ -45,16 +58,13 @@ function readPickedImage(result) {
 }
 
 export const picker = {
-  async hasPermission(source) {
-    return !SOURCES[source].needsPermission || isGranted(await SOURCES[source].getPermission());
-  },
+  hasPermission: (source) => checkPermissions(source, ({ getStatus }) => getStatus()),
 
-  async requestPermission(source) {
-    return !SOURCES[source].needsPermission || isGranted(await SOURCES[source].requestPermission());
-  },
+  requestPermission: (source) => checkPermissions(source, ({ requestAccess }) => requestAccess()),
 
   async pickImage(source) {
-    return readPickedImage(await SOURCES[source].launchPicker(PICKER_OPTIONS));
+    const launchPicker = source === 'camera' ? launchCameraAsync : launchImageLibraryAsync;
+    return readPickedImage(await launchPicker(PICKER_OPTIONS));
   },
 
   /** Returns, once, a pick that completed after Android destroyed the activity. */

@@ -1,8 +1,10 @@
 // The file-producing steps of one import, with a record of their files for cleanup.
 import { decodeImage } from '../../rendering/decodeImage';
 import { renderToBytes } from '../../rendering/renderToBytes';
+import { withDisposal } from '../../rendering/withDisposal';
 import { StudyError } from '../StudyError';
 import { discardFile, writeTemporaryFile } from '../temporaryFiles';
+import { hasTransparentPixels } from './hasTransparentPixels';
 import { inspectImageFile } from './inspectImageFile';
 
 const STUDY_ERROR_CODES = { decodeFailed: 'unreadableFile', saveFailed: 'noSpace' };
@@ -11,7 +13,7 @@ export function createImageSteps({ services, renderer }) {
   const { files, manipulator, convertToSrgb } = services;
   const createdUris = [];
 
-  /** Runs the manipulator. Returns `{ uri, width, height, isSrgb }`. */
+  /** Runs the manipulator. Returns `{ uri, width, height, format, isSrgb }`. */
   async function renderFile(uri, options) {
     const output = await manipulator
       .renderImage(files.getDisplayUri(uri), options)
@@ -24,25 +26,28 @@ export function createImageSteps({ services, renderer }) {
     // On a full disk, Android leaves a short file and reports success.
     const { isComplete, isSrgb } = await inspectImageFile(files, output.uri);
     if (!isComplete) throw new StudyError('noSpace', `The output at ${output.uri} is truncated`);
-    return { ...output, isSrgb };
+    return { ...output, format: options.format, isSrgb };
   }
 
-  /** Encodes a result of `renderFile` again in Skia: opaque on white, and in sRGB. */
-  async function flattenFile({ uri, width, height, isSrgb }, format) {
-    const image = decodeImage(renderer, await files.readBytes(uri));
-    let bytes;
-    try {
-      bytes = renderToBytes(renderer, { width, height, format }, (canvas) => {
+  /** Returns a result of `renderFile` as an opaque sRGB file in `format`, through Skia. */
+  async function flattenFile(file, format) {
+    const { width, height, isSrgb } = file;
+    const sourceBytes = await files.readBytes(file.uri);
+    const bytes = withDisposal((track) => {
+      const image = track(decodeImage(renderer, sourceBytes));
+      // A screenshot has an alpha channel that it does not use, and encoding a PNG is slow.
+      if (isSrgb && file.format === format && !hasTransparentPixels(renderer, image)) return null;
+      return renderToBytes(renderer, { width, height, format }, (canvas) => {
         canvas.clear(renderer.skia.Skia.Color('white'));
         if (isSrgb) canvas.drawImage(image, 0, 0);
         else convertToSrgb(image, canvas);
       });
-    } finally {
-      image.dispose();
-    }
-    const flattenedUri = await writeTemporaryFile(files, format === 'png' ? 'png' : 'jpg', bytes);
-    createdUris.push(flattenedUri);
-    return { uri: flattenedUri, width, height, isSrgb: true };
+    });
+    if (!bytes) return file;
+
+    const uri = await writeTemporaryFile(files, format === 'png' ? 'png' : 'jpg', bytes);
+    createdUris.push(uri);
+    return { uri, width, height, format, isSrgb: true };
   }
 
   function removeFilesExcept(keptUris) {

@@ -1,15 +1,16 @@
 // The pixel sizes of an import: how large to decode the source, and how large its thumbnail is.
 import { MAX_DECODED_PIXEL_COUNT, WORKING_COPY_EDGE } from '../../constants/limits';
-import { getLongEdge, limitLongEdge } from '../../rendering/sizes';
 
 // Covers a Library card at 3x density: about 190 points wide, and up to twice as tall.
 const THUMBNAIL_WIDTH = 600;
 const THUMBNAIL_HEIGHT = 1200;
 
-/** Fits the whole image into the card, without enlarging it. */
-export function calculateThumbnailSize(size) {
-  const scale = Math.min(THUMBNAIL_WIDTH / size.width, THUMBNAIL_HEIGHT / size.height);
-  return limitLongEdge(size, scale * getLongEdge(size));
+/** Returns the long edge at which the whole image fits the card. */
+export function calculateThumbnailEdge({ width, height }) {
+  const scale = Math.min(THUMBNAIL_WIDTH / width, THUMBNAIL_HEIGHT / height);
+  // Android's decoder fails when the short edge rounds to zero pixels.
+  const minScale = 1 / Math.min(width, height);
+  return Math.round(Math.max(width, height) * Math.max(scale, minScale));
 }
 
 /**
@@ -17,7 +18,6 @@ export function calculateThumbnailSize(size) {
  * within MAX_DECODED_PIXEL_COUNT. A source of unknown size counts as square, the safe bound.
  */
 export function calculateDecodeEdge(sourceSize, crop) {
-  if (!crop) return WORKING_COPY_EDGE;
   const isSizeKnown = sourceSize.width > 0 && sourceSize.height > 0;
   const edges = isSizeKnown ? [sourceSize.width, sourceSize.height] : [1, 1];
   const [width, height] = crop.quarterTurns % 2 ? edges.reverse() : edges;

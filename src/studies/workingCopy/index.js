@@ -1,8 +1,8 @@
 // Turns a picked file into the crop editor's preview, and into a working copy with its thumbnail.
 import { WORKING_COPY_EDGE } from '../../constants/limits';
-import { getLongEdge, scaleToLongEdge } from '../../rendering/sizes';
+import { getLongEdge } from '../../rendering/sizes';
 import { createImageSteps } from './createImageSteps';
-import { calculateDecodeEdge, calculateThumbnailSize } from './imageSizes';
+import { calculateDecodeEdge, calculateThumbnailEdge } from './imageSizes';
 import { validateSource } from './validateSource';
 
 const CROP_PREVIEW_EDGE = 1600;
@@ -35,15 +35,16 @@ export async function createCropPreview(context, pickedImage) {
 }
 
 async function renderCroppedImage(steps, { pickedImage, crop, format }) {
+  const isCropped = crop && (crop.rect.width < 1 || crop.rect.height < 1);
   const image = await steps.renderFile(pickedImage.uri, {
-    maxEdge: calculateDecodeEdge(pickedImage, crop),
+    maxEdge: isCropped ? calculateDecodeEdge(pickedImage, crop) : WORKING_COPY_EDGE,
     quarterTurns: crop?.quarterTurns,
-    cropRect: crop?.rect,
+    cropRect: isCropped ? crop.rect : null,
     format,
   });
   // Only a picker that misreports the source's size makes the crop exceed the limit.
   if (getLongEdge(image) <= WORKING_COPY_EDGE) return image;
-  return steps.renderFile(image.uri, { size: scaleToLongEdge(image, WORKING_COPY_EDGE), format });
+  return steps.renderFile(image.uri, { maxEdge: WORKING_COPY_EDGE, format });
 }
 
 /**
@@ -64,7 +65,7 @@ export async function createWorkingCopy(context, { pickedImage, crop }) {
     if (hasAlpha || !image.isSrgb) image = await steps.flattenFile(image, imageFormat);
 
     const thumbnail = await steps.renderFile(image.uri, {
-      size: calculateThumbnailSize(image),
+      maxEdge: calculateThumbnailEdge(image),
       format: thumbnailFormat,
       quality: DISPLAY_QUALITY,
     });
