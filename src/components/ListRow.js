@@ -15,7 +15,12 @@ export function ListRow({ icon, label, detail, value, hasChevron, isDestructive,
   const color = isDestructive ? colors.destructive : colors.text;
   const Container = onPress ? Touchable : View;
   return (
-    <Container accessible onPress={onPress} style={styles.row}>
+    <Container
+      accessible
+      aria-label={[label, detail, value].filter(Boolean).join(', ')}
+      onPress={onPress}
+      style={styles.row}
+    >
       <Icon name={icon} color={color} />
       <View style={styles.texts}>
         <AppText variant="rowTitle" color={color}>

@@ -70,6 +70,6 @@ const styles = StyleSheet.create({
     gap: 2,
     borderRadius: radii.round,
   },
-  paddedSegment: { paddingHorizontal: spacing.md },
+  paddedSegment: { paddingHorizontal: 10 },
   selectedSegment: { backgroundColor: colors.text },
 });

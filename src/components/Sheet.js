@@ -71,7 +71,9 @@ export function Sheet({ title, isBackdropClear, onClose, children }) {
 
 const styles = StyleSheet.create({
   background: {
-    borderRadius: radii.sheet,
+    borderRadius: 0,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
     backgroundColor: colors.card,
     boxShadow: '0 -4px 12px rgba(0, 0, 0, 0.12)',
   },

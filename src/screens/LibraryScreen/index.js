@@ -1,5 +1,6 @@
 // The home screen: every saved study, and the way to a new one.
 import { useSelector } from '@legendapp/state/react';
+import { useEffect, useRef } from 'react';
 import { Screen } from '../../components/Screen';
 import { StatusMessage } from '../../components/StatusMessage';
 import { StudyGrid } from '../../components/StudyGrid';
@@ -22,6 +23,13 @@ export default function LibraryScreen({ route }) {
   const { studies, query, selection, overlay } = library;
   const isBrowsing = !selection && query === null;
 
+  // A new study, and the results of a new query, are at the top.
+  const gridRef = useRef(null);
+  const firstStudyId = studies[0]?.id;
+  useEffect(() => {
+    gridRef.current?.scrollToTop({ animated: false });
+  }, [firstStudyId, query]);
+
   function renderContent() {
     if (studyCount === 0) {
       return (
@@ -41,8 +49,7 @@ export default function LibraryScreen({ route }) {
     }
     return (
       <StudyGrid
-        // A new query starts at the top of its results.
-        key={query ?? ''}
+        ref={gridRef}
         studies={studies}
         selectedIds={selection?.purpose === 'compare' ? selection.ids : undefined}
         bottomClearance={FLOATING_BAR_HEIGHT}

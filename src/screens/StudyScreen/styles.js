@@ -7,6 +7,7 @@ export const panelStyles = StyleSheet.create({
   wrappingRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
     columnGap: spacing.sm,
   },

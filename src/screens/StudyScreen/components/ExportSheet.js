@@ -11,7 +11,7 @@ import { Sheet } from '../../../components/Sheet';
 import { SkiaDrawing } from '../../../components/SkiaDrawing';
 import { SwitchRow } from '../../../components/SwitchRow';
 import { ToggleChip } from '../../../components/ToggleChip';
-import { colors, radii, spacing } from '../../../constants/theme';
+import { colors, MIN_TOUCH_SIZE, radii, spacing } from '../../../constants/theme';
 import { getErrorMessage } from '../../../content/errorMessages';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useIsPremium } from '../../../hooks/useIsPremium';
@@ -131,6 +131,6 @@ export function ExportSheet({ name, studyState, onClose }) {
 const styles = StyleSheet.create({
   preview: { padding: spacing.md, borderRadius: radii.tile, backgroundColor: colors.stage },
   modeBar: { marginHorizontal: -20, marginBottom: -spacing.sm },
-  sizeRow: { minHeight: 44 },
+  sizeRow: { minHeight: MIN_TOUCH_SIZE },
   size: { flexGrow: 1 },
 });

@@ -1,16 +1,16 @@
 // The picture in its current view, whole, on neutral gray. Hold it for the original; tap to zoom.
 import { useObservable, useSelector } from '@legendapp/state/react';
 import { useCallback } from 'react';
-import { ActivityIndicator, Pressable, StyleSheet, View } from 'react-native';
-import { IconButton } from '../../../components/IconButton';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { SkiaDrawing } from '../../../components/SkiaDrawing';
-import { colors, MIN_TOUCH_SIZE, radii, spacing } from '../../../constants/theme';
+import { colors, spacing } from '../../../constants/theme';
 import { useStore } from '../../../hooks/useStore';
 import { createView } from '../../../rendering/createView';
 import { drawStudyView } from '../../../rendering/drawStudyView';
 import { fitRect } from '../../../rendering/fitRect';
 import { describeView } from '../../../studies/describeView';
 import { useZoom } from '../useZoom';
+import { StageButton } from './StageButton';
 import { StageCaption } from './StageCaption';
 import { ZoomedView } from './ZoomedView';
 
@@ -49,31 +49,14 @@ export function Stage({ studyState, onOpenEasel, style }) {
         <SkiaDrawing testID="study-view" draw={drawStage} style={styles.picture} />
       </Pressable>
       <View style={styles.controls}>
-        <IconButton
-          icon="grid-outline"
-          label="Easel tools"
-          size={19}
-          color={colors.inverseText}
-          onPress={onOpenEasel}
-          style={styles.roundButton}
-        />
+        <StageButton icon="easel-outline" label="Easel tools" onPress={onOpenEasel} />
         <StageCaption studyState={studyState} isHeld$={isHeld$} />
-        {zoom.isRendering ? (
-          <ActivityIndicator
-            aria-label="Preparing zoom"
-            color={colors.inverseText}
-            style={styles.roundButton}
-          />
-        ) : (
-          <IconButton
-            icon="expand-outline"
-            label="Zoom"
-            size={20}
-            color={colors.inverseText}
-            onPress={zoom.openZoom}
-            style={styles.roundButton}
-          />
-        )}
+        <StageButton
+          icon="expand-outline"
+          label="Zoom"
+          isBusy={zoom.isRendering}
+          onPress={zoom.openZoom}
+        />
       </View>
       {zoom.uri && <ZoomedView uri={zoom.uri} onClose={zoom.closeZoom} />}
     </View>
@@ -86,18 +69,12 @@ const styles = StyleSheet.create({
   picture: { flex: 1 },
   controls: {
     position: 'absolute',
-    right: 6,
-    bottom: 6,
-    left: 6,
+    right: 2,
+    bottom: 2,
+    left: 2,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
     pointerEvents: 'box-none',
-  },
-  roundButton: {
-    width: MIN_TOUCH_SIZE,
-    height: MIN_TOUCH_SIZE,
-    borderRadius: radii.round,
-    backgroundColor: colors.scrim,
   },
 });

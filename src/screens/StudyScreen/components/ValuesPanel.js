@@ -9,7 +9,7 @@ import { ThresholdMethodSelector } from '../../../components/ThresholdMethodSele
 import { ToggleChip } from '../../../components/ToggleChip';
 import { ValueStepSelector } from '../../../components/ValueStepSelector';
 import { NOTAN_VALUE_STEPS } from '../../../constants/limits';
-import { spacing } from '../../../constants/theme';
+import { MIN_TOUCH_SIZE, spacing } from '../../../constants/theme';
 import { VALUE_KEY_LABELS } from '../../../content/labels';
 import { useIsPremium } from '../../../hooks/useIsPremium';
 import { requiresPremium } from '../../../studies/tierRules';
@@ -118,8 +118,8 @@ function SimplifyControl({ studyState: { viewSettings$, changeSettings } }) {
 }
 
 const styles = StyleSheet.create({
-  resetButton: { minHeight: 44 },
+  resetButton: { minHeight: MIN_TOUCH_SIZE },
   simplify: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  slider: { flexGrow: 1, minWidth: 84 },
+  slider: { flexGrow: 1, minWidth: 84, marginRight: -spacing.sm },
   footer: { justifyContent: 'space-between', marginTop: -spacing.sm },
 });
