@@ -1,9 +1,10 @@
 // Fills the Library with copies of one study, to try the app with thousands.
 import {
-  allocateLocation,
+  createLocation,
   createStudyDirectory,
   listShard,
   listShardIndexes,
+  SHARD_CAPACITY,
 } from '../src/studies/studyDirectories';
 
 /**
@@ -11,7 +12,8 @@ import {
  * than the last. A store sees the copies from its next launch.
  */
 export async function duplicateStudy({ files, createId }, copyCount) {
-  const [original] = listShardIndexes(files).flatMap((index) => listShard(files, index));
+  const shardIndexes = listShardIndexes(files);
+  const [original] = shardIndexes.flatMap((index) => listShard(files, index));
   const originalUri = files.documentUri + original.directoryPath;
   const originalFiles = await Promise.all(
     files.listNames(originalUri).map(async (name) => {
@@ -20,16 +22,17 @@ export async function duplicateStudy({ files, createId }, copyCount) {
     }),
   );
 
-  for (let copyNumber = 1; copyNumber <= copyCount; copyNumber += 1) {
+  function writeCopy(copyNumber) {
     const date = new Date(Date.parse(original.createdAt) + copyNumber);
-    const location = allocateLocation(files, createId(), date);
+    const shardIndex = shardIndexes[0] + Math.ceil(copyNumber / SHARD_CAPACITY);
+    const location = createLocation(shardIndex, createId(), date);
     const relocateRecord = (text) =>
       text
         .replaceAll(original.directoryPath, location.directoryPath)
         .replaceAll(original.id, location.id)
         .replaceAll(original.createdAt, location.createdAt)
         .replace(/"name":"(\\.|[^"\\])*"/, `"name":"Copy ${copyNumber}"`);
-    await createStudyDirectory(files, location, (stagingUri) =>
+    return createStudyDirectory(files, location, (stagingUri) =>
       Promise.all(
         originalFiles.map(({ name, contents }) =>
           files.write(
@@ -39,5 +42,11 @@ export async function duplicateStudy({ files, createId }, copyCount) {
         ),
       ),
     );
+  }
+
+  // A shard at a time: the browser's file store then needs few transactions.
+  for (let writtenCount = 0; writtenCount < copyCount; writtenCount += SHARD_CAPACITY) {
+    const length = Math.min(SHARD_CAPACITY, copyCount - writtenCount);
+    await Promise.all(Array.from({ length }, (_, i) => writeCopy(writtenCount + i + 1)));
   }
 }

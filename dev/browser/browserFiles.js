@@ -1,8 +1,10 @@
 // The `files` service for the browser preview, on IndexedDB.
 //
-// Directory listings are held in memory, since the service lists synchronously. A listing maps a
-// name to `{ contentKey, byteCount, isBinary }`, or to `{ isDirectory }`. Contents are read on demand.
-import { createStore, delMany, entries, get, getMany, set } from 'idb-keyval';
+// A directory's listing maps each name to `{ contentKey, byteCount, isBinary }` or to
+// `{ isDirectory }`. Contents are strings or Blobs, stored under `contentKey` and read on demand.
+import { STUDY_FILE_NAME } from '../../src/studies/studyRecord';
+import { createBatchedStore } from './batchedStore';
+import { loadListings } from './loadListings';
 
 const DOCUMENT_URI = 'file:///document/';
 const CACHE_URI = 'file:///cache/';
@@ -20,6 +22,8 @@ function splitUri(uri) {
 function readExternalByteCount(uri) {
   const request = new XMLHttpRequest();
   request.open('GET', uri, false);
+  // One character per byte, for a data: URL, which ignores the range.
+  request.overrideMimeType('text/plain; charset=x-user-defined');
   request.setRequestHeader('Range', 'bytes=0-0');
   try {
     request.send();
@@ -32,43 +36,20 @@ function readExternalByteCount(uri) {
 }
 
 export async function createBrowserFiles() {
-  const listingStore = createStore('underpaint-listings', 'listings');
-  const contentStore = createStore('underpaint-contents', 'contents');
-  const listings = new Map([[DOCUMENT_URI, {}], [CACHE_URI, {}], ...(await entries(listingStore))]);
+  const { getListing, setListing } = await loadListings();
+  for (const uri of [DOCUMENT_URI, CACHE_URI]) if (!getListing(uri)) setListing(uri, {});
+  const contentStore = createBatchedStore('contents');
   const loadedBlobs = new Map();
   const objectUrls = new Map();
-  const changedListingUris = new Set();
-  const storageEstimate = navigator.storage?.estimate();
   let availableByteCount = Infinity;
-  storageEstimate?.then(({ quota, usage }) => {
+  navigator.storage?.estimate().then(({ quota, usage }) => {
     availableByteCount = quota - usage;
   });
 
-  /** Stores every changed listing in one transaction, so that a move is atomic. */
-  function saveListings() {
-    return listingStore('readwrite', (store) => {
-      for (const uri of changedListingUris) {
-        if (listings.has(uri)) store.put(listings.get(uri), uri);
-        else store.delete(uri);
-      }
-      changedListingUris.clear();
-      return new Promise((resolve, reject) => {
-        store.transaction.oncomplete = resolve;
-        store.transaction.onabort = () => reject(store.transaction.error);
-      });
-    });
-  }
-
-  function setListing(uri, listing) {
-    if (listing) listings.set(uri, listing);
-    else listings.delete(uri);
-    changedListingUris.add(uri);
-  }
-
   function findEntry(uri) {
-    if (listings.has(toDirectoryUri(uri))) return { isDirectory: true };
+    if (getListing(toDirectoryUri(uri))) return { isDirectory: true };
     const { parentUri, name } = splitUri(uri);
-    return listings.get(parentUri)?.[name];
+    return getListing(parentUri)?.[name];
   }
 
   function getEntry(uri) {
@@ -79,14 +60,14 @@ export async function createBrowserFiles() {
 
   function setEntry(uri, entry) {
     const { parentUri, name } = splitUri(uri);
-    const listing = listings.get(parentUri);
+    const listing = getListing(parentUri);
     if (!listing) throw new Error(`The parent directory of ${uri} does not exist.`);
     if (entry) listing[name] = entry;
     else delete listing[name];
-    changedListingUris.add(parentUri);
+    return setListing(parentUri, listing);
   }
 
-  const listNames = (uri) => Object.keys(listings.get(toDirectoryUri(uri)) ?? {});
+  const listNames = (uri) => Object.keys(getListing(toDirectoryUri(uri)) ?? {});
 
   /** Returns `[uri, entry]` for `uri` and everything below it. */
   function listTree(uri) {
@@ -102,14 +83,15 @@ export async function createBrowserFiles() {
     const tree = listTree(uri);
     if (tree.length === 0) return;
     const contentKeys = tree.flatMap(([, entry]) => entry.contentKey ?? []);
-    for (const [entryUri, entry] of tree) if (entry.isDirectory) setListing(entryUri, null);
-    setEntry(uri, null);
+    for (const [entryUri, entry] of tree) if (entry.isDirectory) setListing(entryUri, undefined);
+    setEntry(uri, null).then(() =>
+      contentKeys.forEach((key) => contentStore.saveValue(key, undefined)),
+    );
     for (const contentKey of contentKeys) {
       URL.revokeObjectURL(objectUrls.get(contentKey));
       objectUrls.delete(contentKey);
       loadedBlobs.delete(contentKey);
     }
-    saveListings().then(() => delMany(contentKeys, contentStore));
   }
 
   function createDirectory(uri) {
@@ -119,13 +101,18 @@ export async function createBrowserFiles() {
     setListing(toDirectoryUri(uri), {});
   }
 
-  /** `getDisplayUri` is synchronous, so reading a record loads the handles of the Blobs beside it. */
+  /**
+   * `getDisplayUri` is synchronous, so reading a record loads the handles of the Blobs beside it.
+   * The Library reads every study.json and shows only thumbnails.
+   */
   async function loadSiblingBlobs(uri) {
-    const contentKeys = Object.values(listings.get(splitUri(uri).parentUri) ?? {})
-      .filter(({ isBinary, contentKey }) => isBinary && !loadedBlobs.has(contentKey))
-      .map(({ contentKey }) => contentKey);
-    if (contentKeys.length === 0) return;
-    const blobs = await getMany(contentKeys, contentStore);
+    const { parentUri, name } = splitUri(uri);
+    const namePrefix = name === STUDY_FILE_NAME ? 'thumbnail.' : '';
+    const contentKeys = Object.entries(getListing(parentUri) ?? {})
+      .filter(([siblingName, { isBinary }]) => isBinary && siblingName.startsWith(namePrefix))
+      .map(([, { contentKey }]) => contentKey)
+      .filter((contentKey) => !loadedBlobs.has(contentKey));
+    const blobs = await Promise.all(contentKeys.map(contentStore.readValue));
     contentKeys.forEach((contentKey, index) => loadedBlobs.set(contentKey, blobs[index]));
   }
 
@@ -133,18 +120,18 @@ export async function createBrowserFiles() {
   async function readContents(uri) {
     if (isExternalUri(uri)) return (await fetch(uri)).blob();
     const { contentKey } = getEntry(uri);
-    return loadedBlobs.get(contentKey) ?? get(contentKey, contentStore);
+    return loadedBlobs.get(contentKey) ?? contentStore.readValue(contentKey);
   }
 
   async function writeFile(uri, contents) {
     const contentKey = `${Date.now()}-${Math.random()}`;
-    const blob = new Blob([contents]);
     const isBinary = typeof contents !== 'string';
-    await set(contentKey, isBinary ? blob : contents, contentStore);
-    if (isBinary) loadedBlobs.set(contentKey, blob);
+    const blob = isBinary ? new Blob([contents]) : null;
+    const byteCount = blob?.size ?? new TextEncoder().encode(contents).length;
+    await contentStore.saveValue(contentKey, blob ?? contents);
+    if (blob) loadedBlobs.set(contentKey, blob);
     removeEntry(uri);
-    setEntry(uri, { contentKey, byteCount: blob.size, isBinary });
-    await saveListings();
+    await setEntry(uri, { contentKey, byteCount, isBinary });
   }
 
   async function moveEntry(fromUri, toUri) {
@@ -157,11 +144,10 @@ export async function createBrowserFiles() {
     setEntry(toUri, entry);
     for (const [uri, { isDirectory }] of listTree(fromUri)) {
       if (!isDirectory) continue;
-      setListing(uri.replace(toDirectoryUri(fromUri), toDirectoryUri(toUri)), listings.get(uri));
-      setListing(uri, null);
+      setListing(uri.replace(toDirectoryUri(fromUri), toDirectoryUri(toUri)), getListing(uri));
+      setListing(uri, undefined);
     }
-    setEntry(fromUri, null);
-    await saveListings();
+    await setEntry(fromUri, null);
   }
 
   function getDisplayUri(uri) {

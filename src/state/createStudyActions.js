@@ -55,11 +55,13 @@ export function createStudyActions(context, library, isPremium$) {
     });
   }
 
+  /** An opened study is edited without reading a file, as at the end of each threshold drag. */
   function editStudy(studyId, getChanges) {
-    return runStudyTask(studyId, async ({ location, summary }) => {
-      const study = await readStudy(files, location);
-      const { name } = await updateStudy(files, location, study, getChanges(study));
-      library.updateSummary({ ...summary, name });
+    return runStudyTask(studyId, async (entry) => {
+      const study = entry.study ?? (await readStudy(files, entry.location));
+      const editedStudy = await updateStudy(files, entry.location, study, getChanges(study));
+      entry.study &&= editedStudy;
+      library.updateSummary({ ...entry.summary, name: editedStudy.name });
     });
   }
 
@@ -113,8 +115,9 @@ export function createStudyActions(context, library, isPremium$) {
       }),
 
     openStudy: (studyId) =>
-      runStudyTask(studyId, async ({ location }) => {
-        const openedStudy = await openStudy(context, location, takeRetainedImage(studyId));
+      runStudyTask(studyId, async (entry) => {
+        const openedStudy = await openStudy(context, entry.location, takeRetainedImage(studyId));
+        entry.study = openedStudy.study;
         publishStudy(openedStudy.study);
         return openedStudy;
       }),

@@ -252,6 +252,18 @@ describe('editing', () => {
     expect([study.name, study.customThresholds]).toEqual(['Stripes', { 3: [30, 60] }]);
   });
 
+  test('saving thresholds and prefs for an opened study reads no file', async () => {
+    const studyId = await importStudy(store);
+    await readOpenedStudy(store, studyId);
+    const readSpies = ['readText', 'readBytes'].map((name) => jest.spyOn(files, name));
+    await store.saveCustomThresholds(studyId, 2, [50]);
+    await store.saveCustomThresholds(studyId, 3, [30, 60]);
+    await store.updatePrefs({ valueSteps: 2 });
+    expect(readSpies.flatMap((spy) => spy.mock.calls)).toEqual([]);
+    const { study } = await readOpenedStudy(store, studyId);
+    expect(study.customThresholds).toEqual({ 2: [50], 3: [30, 60] });
+  });
+
   test('descending thresholds are rejected before they reach the record', async () => {
     const studyId = await importStudy(store);
     await expect(store.saveCustomThresholds(studyId, 3, [60, 30])).rejects.toThrow();

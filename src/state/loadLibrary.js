@@ -8,12 +8,13 @@ import {
   getShardByteCount,
   listShard,
   listShardIndexes,
+  SHARD_CAPACITY,
 } from '../studies/studyDirectories';
 import { loadSummary } from '../studies/studySummary';
 import { createTaskQueue } from './createTaskQueue';
 
-// A page reaches the free limit, so the first one already decides whether the Library is full.
-const PAGE_SIZE = FREE_STUDY_LIMIT;
+// The first page reaches the free limit, so it already decides whether the Library is full.
+const FIRST_PAGE_SIZE = FREE_STUDY_LIMIT;
 const IDLE_TIMEOUT_MS = 50;
 
 function waitUntilIdle() {
@@ -32,7 +33,7 @@ export async function loadLibrary(files) {
   const studies$ = observable([]);
   const studyCount$ = observable(0);
   const isLibraryLoaded$ = observable(false);
-  // By study id: `{ location, summary, enqueueTask }`. Each study has its own task queue.
+  // By study id: `{ location, summary, enqueueTask }`, and the record `study` once it is opened.
   const entries = new Map();
   const locations = listLocations(files);
   let nextLocation = locations.next().value;
@@ -51,9 +52,9 @@ export async function loadLibrary(files) {
     entries.set(location.id, entry);
   }
 
-  async function loadPage() {
+  async function loadPage(pageSize) {
     const page = [];
-    while (nextLocation && page.length < PAGE_SIZE) {
+    while (nextLocation && page.length < pageSize) {
       page.push(nextLocation);
       nextLocation = locations.next().value;
     }
@@ -66,13 +67,13 @@ export async function loadLibrary(files) {
   async function loadRemainingPages() {
     while (nextLocation) {
       await waitUntilIdle();
-      await loadPage();
+      await loadPage(SHARD_CAPACITY);
     }
     isLibraryLoaded$.set(true);
   }
 
   clearStagingDirectory(files);
-  await loadPage();
+  await loadPage(FIRST_PAGE_SIZE);
   let remainingPages = null;
 
   return {

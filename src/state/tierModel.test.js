@@ -1,5 +1,5 @@
 // Any sequence of operations keeps the tier rules, compared with a plain model of the store.
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { duplicateStudy } from '../../dev/duplicateStudy';
 import { createFakeBilling } from '../../dev/fakeBilling';

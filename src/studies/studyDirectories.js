@@ -49,16 +49,16 @@ export function getShardByteCount(files, shardIndex) {
   return files.getByteCount(files.documentUri + getShardPath(shardIndex));
 }
 
+export function createLocation(shardIndex, id, date) {
+  const directoryPath = `${getShardPath(shardIndex)}${date.getTime()}_${id}/`;
+  return { id, createdAt: date.toISOString(), directoryPath };
+}
+
 /** Returns the location for a new study, in the newest shard if that has room. */
 export function allocateLocation(files, id, date) {
   const [newestIndex = 0] = listShardIndexes(files);
   const isFull = listShard(files, newestIndex).length >= SHARD_CAPACITY;
-  const shardPath = getShardPath(isFull ? newestIndex + 1 : newestIndex);
-  return {
-    id,
-    createdAt: date.toISOString(),
-    directoryPath: `${shardPath}${date.getTime()}_${id}/`,
-  };
+  return createLocation(isFull ? newestIndex + 1 : newestIndex, id, date);
 }
 
 const getStagingUri = (files, location) =>
