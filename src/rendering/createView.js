@@ -1,7 +1,7 @@
 // Resolves view settings against an analysis into everything that drawStudyView needs.
 import { selectStrongGuides } from '../analysis/composition/selectStrongGuides';
 import { findThresholds, measureBands } from '../analysis/values';
-import { calculateChroma } from '../color/conversions';
+import { calculateChroma, convertHexToRgb, convertRgbToLab } from '../color/conversions';
 import { NOTAN_VALUE_STEPS } from '../constants/limits';
 import { FULL_SCALE_CHROMA } from '../constants/thresholds';
 import { DEFAULT_VIEW_SETTINGS } from '../constants/viewSettings';
@@ -44,14 +44,21 @@ function selectGuide({ compositionMatches }, guideType) {
   return strongGuides.find((match) => match.guideType === guideType) ?? strongGuides[0] ?? null;
 }
 
+const getBandLightness = (band) => convertRgbToLab(convertHexToRgb(band.hex))[0];
+
+/** Estimates the L* that the color `lab` is drawn with. */
+function estimateDrawnLightness(lab, { effectName, thresholds, bands }) {
+  if (effectName === 'saturation') return (100 * calculateChroma(lab)) / FULL_SCALE_CHROMA;
+  if (effectName !== 'bands') return lab[0];
+  return getBandLightness(bands[thresholds.filter((threshold) => lab[0] >= threshold).length]);
+}
+
 /** Adds `isDark`: whether the selection is drawn dark, so that the rest has to turn light. */
-function resolveHighlight({ mode, highlight }, palette, bands) {
-  const selection = (highlight?.kind === 'band' ? bands : palette)[highlight?.index];
+function resolveHighlight(highlight, palette, drawing) {
+  const selection = (highlight?.kind === 'band' ? drawing.bands : palette)[highlight?.index];
   if (!selection) return null;
   const lab = selection.lab ?? [selection.meanLightness, 0, 0];
-  const drawnLightness =
-    mode === 'saturation' ? (100 * calculateChroma(lab)) / FULL_SCALE_CHROMA : lab[0];
-  return { ...highlight, isDark: drawnLightness < MIDDLE_LIGHTNESS };
+  return { ...highlight, isDark: estimateDrawnLightness(lab, drawing) < MIDDLE_LIGHTNESS };
 }
 
 /**
@@ -74,7 +81,11 @@ export function createView(analysis, viewSettings, { bandSource } = {}) {
     simplifyAmount: effectName === 'bands' ? settings.simplifyAmount : 0,
     relativeTemperature: { meanWarmth, neutralMargin },
     paletteLabs: analysis.palette.map((color) => color.lab),
-    highlight: resolveHighlight(settings, analysis.palette, bands),
+    highlight: resolveHighlight(settings.highlight, analysis.palette, {
+      effectName,
+      thresholds,
+      bands,
+    }),
     guide: mode === 'composition' ? selectGuide(analysis, settings.guideType) : null,
     contrastRegions: mode === 'contrast' ? analysis.contrastRegions : [],
     isFlipped,

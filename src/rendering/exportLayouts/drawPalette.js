@@ -25,7 +25,11 @@ function drawCell(renderer, canvas, { paletteColor, percentage, rect, fontSize }
   const padding = 0.7 * fontSize;
   const left = rect.x + padding;
   const maxWidth = rect.width - 2 * padding;
-  const lastLine = { centerY: rect.y + rect.height - padding - fontSize / 2, fontSize, color };
+  const lastLine = {
+    centerY: rect.y + rect.height - padding - fontSize / 2,
+    fontSize: 0.92 * fontSize,
+    color,
+  };
 
   fillRect(renderer, canvas, rect, hex);
   drawText(renderer, canvas, getPigment(pigmentId).name, {
@@ -37,7 +41,7 @@ function drawCell(renderer, canvas, { paletteColor, percentage, rect, fontSize }
     fontSize,
     color,
   });
-  drawText(renderer, canvas, hex, { ...lastLine, x: left, fontSize: 0.92 * fontSize });
+  drawText(renderer, canvas, hex, { ...lastLine, x: left });
   drawText(renderer, canvas, `${percentage}%`, {
     ...lastLine,
     x: left + maxWidth,

@@ -1,7 +1,7 @@
 // The grid that a painter copies onto the canvas.
 import { drawOutlinedPolylines } from './drawOutlinedStroke';
 
-const GRID_LINE_STYLE = { width: 1, outlineWidth: 0.5, opacity: 0.9 };
+const GRID_LINE_STYLE = { width: 1.1, outlineWidth: 0.55 };
 const DIAGONAL_STYLE = { width: 0.7, outlineWidth: 0.4, opacity: 0.7 };
 
 const createSegment = (startX, startY, endX, endY) => [

@@ -1,7 +1,7 @@
 // The pixels of a highlighted band or palette color.
 import { loadNodeRenderer } from '../../../scripts/skia/loadNodeRenderer';
 import { getChannelSpread } from '../../../tests/support/imagePixels';
-import { createStripes, readStripes } from '../../../tests/support/pixels';
+import { createGray, createStripes, readStripes } from '../../../tests/support/pixels';
 import { createRenderedStudy } from '../../../tests/support/renderedStudy';
 import { convertRgbToHex, convertRgbToLab } from '../../color/conversions';
 import { MODES } from '../../constants/identifiers';
@@ -14,9 +14,11 @@ const RGBS = [
 ];
 const MIN_LIGHTNESS_DIFFERENCE = 20;
 
+let renderer;
 let study;
 beforeAll(async () => {
-  study = await createRenderedStudy(await loadNodeRenderer(), createStripes(RGBS));
+  renderer = await loadNodeRenderer();
+  study = await createRenderedStudy(renderer, createStripes(RGBS));
 });
 
 function expectOnlyStripeToStandOut(stripeIndex, viewSettings, highlight) {
@@ -53,4 +55,16 @@ test('a highlight of a band that does not exist dims nothing', () => {
   expect(study.renderView({ mode: 'values', highlight })).toEqual(
     study.renderView({ mode: 'values' }),
   );
+});
+
+test('the black of a pure notan stands out although its tone is light', async () => {
+  const { renderView } = await createRenderedStudy(
+    renderer,
+    createStripes([170, 240].map(createGray)),
+  );
+  const highlight = { kind: 'band', index: 0 };
+  const rendered = renderView({ mode: 'values', valueSteps: 2, isPureNotan: true, highlight });
+  const [selection, dimmed] = readStripes(rendered, 2);
+  expect(selection).toEqual(createGray(0));
+  expect(dimmed[0]).toBeGreaterThan(180);
 });
