@@ -43,7 +43,7 @@ export const HARMONY_LESSONS = {
   },
   triadic: {
     summary: 'Three hues, evenly spaced',
-    caption: 'The three primaries: blue leads, while yellow and red are accents.',
+    caption: 'The three primaries: blue leads, red supports, and yellow is the accent.',
     definition:
       'Three hues a third of the wheel apart: red, yellow and blue, or orange, green and violet. A triad feels complete and lively even when its colors are muted.',
     reading:

@@ -20,7 +20,7 @@ export const LEARN_SECTIONS = [
   {
     title: 'Color harmonies',
     introduction:
-      "How the main hues sit on the painter's wheel, where red faces green and blue faces orange. Larger dots cover more of the picture; dots near the center are grayer.",
+      'How the main hues sit on the painter’s wheel, where red faces green and blue faces orange. Larger dots cover more of the picture; dots near the center are grayer.',
     entries: createEntries(HARMONY_TYPES, HARMONY_LABELS, HARMONY_LESSONS),
   },
   {

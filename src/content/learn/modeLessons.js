@@ -54,7 +54,7 @@ export const MODE_LESSONS = {
   },
   contrast: {
     summary: 'Where light meets dark',
-    caption: 'Rings mark the three places where light and dark meet most sharply.',
+    caption: 'The white cloth takes the first two rings, so it competes with the jug.',
     definition:
       'The eye is drawn to places where a strong light touches a strong dark. This mode rings up to three of them, numbered from the strongest. It measures value alone, not differences of hue.',
     reading:

@@ -2,16 +2,16 @@
 import { createBand, createGlow, createOvalPath, mixColors } from './shapes';
 
 const NATURAL_COLORS = {
-  wall: '#6B6248',
-  table: '#8A5630',
-  jug: '#2F6C9C',
+  wall: '#3C4132',
+  table: '#96602F',
+  jug: '#4189BF',
   orange: '#F0861C',
   lemon: '#EEC62F',
-  apple: '#BE2F2A',
+  apple: '#CE3830',
   leaf: '#5F7F35',
 };
 
-const SHADOW = '#120D0C';
+const SHADOW = '#0F0F0C';
 const LIGHT = '#FFFBF0';
 
 const darkenColor = (hex, amount) => mixColors(hex, SHADOW, amount);
@@ -36,7 +36,7 @@ function createShadow(path, opacity, blur) {
 }
 
 function createFormFill(hex, center, radius) {
-  const shades = [0.12, 0.45, 0.72, 0.6].map((amount) => darkenColor(hex, amount));
+  const shades = [0.1, 0.38, 0.66, 0.55].map((amount) => darkenColor(hex, amount));
   return { center, radius, colors: [lightenColor(hex, 0.42), lightenColor(hex, 0.08), ...shades] };
 }
 
@@ -65,7 +65,7 @@ function createRoom({ wall, table }) {
   const wallColors = [0, 0.3, 0.6, 0.78].map((amount) => darkenColor(wall, amount));
   return [
     { path: 'M0 0H400V300H0Z', fill: { center: [330, 150], radius: 330, colors: wallColors } },
-    createGlow(320, 150, 150, lightenColor(wall, 0.2), 0.4),
+    createGlow(320, 150, 150, lightenColor(wall, 0.1), 0.3),
     createShadow('M244 200C240 150 262 140 266 104H300C302 140 330 150 326 200Z', 0.4, 9),
     createBand(196, 264, [darkenColor(table, 0.5), table, lightenColor(table, 0.1)]),
     createBand(264, 300, [darkenColor(table, 0.55), darkenColor(table, 0.85)]),
@@ -128,16 +128,16 @@ export function createStillLife(colors = NATURAL_COLORS) {
   const stem = { path: 'M0 -20Q0 -31 6 -36', fill: darkenColor(leaf, 0.7), strokeWidth: 2.5 };
   const stemHollow = createShadow('M-10 -21Q0 -13 10 -21Q0 -24 -10 -21Z', 0.5, 1.5);
   const leaves = [
-    createLeaf(leaf, { x: -2, y: -27, rotation: -152, scale: 0.95 }),
+    createLeaf(leaf, { x: -2, y: -27, rotation: -146, scale: 0.9 }),
     createLeaf(leaf, { x: -2, y: -27, rotation: -98, scale: 0.75 }),
   ];
   return [
     ...createRoom(colors),
     createCloth(),
     ...createJug(colors),
-    createFruit(APPLE_PATH, apple, { x: 268, y: 212, scale: 0.9, details: [stemHollow, stem] }),
-    createFruit(ORANGE_PATH, orange, { x: 140, y: 213, details: leaves }),
-    createFruit(LEMON_PATH, lemon, { x: 212, y: 236, scale: 0.72, rotation: -10 }),
+    createFruit(APPLE_PATH, apple, { x: 262, y: 214, scale: 0.88, details: [stemHollow, stem] }),
+    createFruit(ORANGE_PATH, orange, { x: 144, y: 214, details: leaves }),
+    createFruit(LEMON_PATH, lemon, { x: 210, y: 238, scale: 0.72, rotation: -10 }),
     createLeaf(leaf, { x: 312, y: 250, rotation: -12 }),
   ];
 }

@@ -20,10 +20,10 @@ import {
 const WHEEL_RADIUS = 0.215;
 const WHEEL_MARGIN = 0.04;
 
-function drawHarmonyExample(renderer, canvas, harmonyType, rect) {
-  const { colors, analysis } = createHarmonyExample(harmonyType);
-  drawScene(renderer, canvas, { scene: createStillLife(colors), rect });
+const THUMBNAIL_OVERLAY_SCALE = 2.6;
+const THUMBNAIL_CONTRAST_REGIONS = [{ ...STILL_LIFE_CONTRAST_REGIONS[0], radius: 0.24 }];
 
+function drawWheelInset(renderer, canvas, analysis, rect) {
   const radius = WHEEL_RADIUS * rect.height;
   const inset = radius + WHEEL_MARGIN * rect.height;
   const center = { x: rect.x + inset, y: rect.y + inset };
@@ -34,16 +34,15 @@ function drawHarmonyExample(renderer, canvas, harmonyType, rect) {
   });
 }
 
-/**
- * Fills `rect`, which has the aspect ratio of `SCENE_SIZE`. `overlayScale` enlarges guide lines and
- * rings, so that they still read in a thumbnail.
- */
-export function drawIllustration(renderer, canvas, { entryId, rect, overlayScale = 1 }) {
+/** Fills `rect`, which has the aspect ratio of `SCENE_SIZE`. A thumbnail is bolder and simpler. */
+export function drawIllustration(renderer, canvas, { entryId, rect, isThumbnail = false }) {
   const frame = createOverlayFrame(rect, false);
-  frame.unit *= overlayScale;
+  if (isThumbnail) frame.unit *= THUMBNAIL_OVERLAY_SCALE;
 
   if (HARMONY_TYPES.includes(entryId)) {
-    drawHarmonyExample(renderer, canvas, entryId, rect);
+    const { colors, analysis } = createHarmonyExample(entryId);
+    drawScene(renderer, canvas, { scene: createStillLife(colors), rect });
+    if (!isThumbnail) drawWheelInset(renderer, canvas, analysis, rect);
   } else if (GUIDE_TYPES.includes(entryId)) {
     drawScene(renderer, canvas, { scene: GUIDE_SCENE_FACTORIES[entryId](), rect });
     drawGuide(renderer, canvas, frame, GUIDE_GEOMETRIES[entryId]);
@@ -52,7 +51,8 @@ export function drawIllustration(renderer, canvas, { entryId, rect, overlayScale
     drawGuide(renderer, canvas, frame, STILL_LIFE_TRIANGLE);
   } else if (entryId === 'contrast') {
     drawScene(renderer, canvas, { scene: createStillLife(), rect });
-    drawContrastRings(renderer, canvas, frame, STILL_LIFE_CONTRAST_REGIONS);
+    const regions = isThumbnail ? THUMBNAIL_CONTRAST_REGIONS : STILL_LIFE_CONTRAST_REGIONS;
+    drawContrastRings(renderer, canvas, frame, regions);
   } else {
     drawStillLifeViews(renderer, canvas, [{ mode: entryId, rect }]);
   }

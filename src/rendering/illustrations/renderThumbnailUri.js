@@ -5,11 +5,10 @@ import { withDisposal } from '../withDisposal';
 import { drawIllustration } from './drawIllustration';
 
 const THUMBNAIL_SIZE = { width: 176, height: 132 };
-const OVERLAY_SCALE = 2.6;
 
 /** Returns a `data:` URI of a PNG. */
 export function renderThumbnailUri(renderer, entryId) {
-  const options = { entryId, rect: getBounds(THUMBNAIL_SIZE), overlayScale: OVERLAY_SCALE };
+  const options = { entryId, rect: getBounds(THUMBNAIL_SIZE), isThumbnail: true };
   return withDisposal((track) => {
     const image = track(
       renderToImage(renderer, THUMBNAIL_SIZE, (canvas) =>

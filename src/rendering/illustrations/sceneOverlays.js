@@ -1,7 +1,7 @@
 // The guides and rings that are drawn over the scenes, in the format of an analysis.
 import { SCENE_SIZE } from './drawScene';
 
-const CURVE_SEGMENT_COUNT = 16;
+const CURVE_SEGMENT_COUNT = 32;
 
 const normalizePoint = ([x, y]) => ({ x: x / SCENE_SIZE.width, y: y / SCENE_SIZE.height });
 
@@ -116,16 +116,16 @@ export const GUIDE_GEOMETRIES = {
 export const STILL_LIFE_TRIANGLE = createGeometry({
   primary: [
     [
-      [194, 36],
-      [316, 254],
-      [84, 254],
-      [194, 36],
+      [196, 22],
+      [318, 258],
+      [78, 258],
+      [196, 22],
     ],
   ],
 });
 
 export const STILL_LIFE_CONTRAST_REGIONS = [
-  { rank: 1, cx: 0.2, cy: 0.76, radius: 0.11, strength: 0.7 },
-  { rank: 2, cx: 0.42, cy: 0.5, radius: 0.11, strength: 0.5 },
-  { rank: 3, cx: 0.66, cy: 0.82, radius: 0.11, strength: 0.4 },
+  { rank: 1, cx: 0.24, cy: 0.7, radius: 0.1, strength: 0.6 },
+  { rank: 2, cx: 0.16, cy: 0.9, radius: 0.1, strength: 0.55 },
+  { rank: 3, cx: 0.4, cy: 0.47, radius: 0.1, strength: 0.5 },
 ];

@@ -45,6 +45,11 @@ function measureScale(start, length, direction, distance, pictureLength) {
   };
 }
 
+function applyScale(length, { dragged, minimum, maximum }) {
+  'worklet';
+  return Math.min(1, length * clampValue(dragged, minimum, maximum));
+}
+
 /** Where an axis starts once resized: the edge opposite the handle, or else the center, stays. */
 function getResizedStart(start, length, resizedLength, direction) {
   'worklet';
@@ -76,8 +81,8 @@ export function dragFrame(rect, { handle, translation, pictureSize, isRatioLocke
       maximum: Math.min(scaleX.maximum, scaleY.maximum),
     };
   }
-  const width = rect.width * clampValue(scaleX.dragged, scaleX.minimum, scaleX.maximum);
-  const height = rect.height * clampValue(scaleY.dragged, scaleY.minimum, scaleY.maximum);
+  const width = applyScale(rect.width, scaleX);
+  const height = applyScale(rect.height, scaleY);
   return {
     x: getResizedStart(rect.x, rect.width, width, horizontal),
     y: getResizedStart(rect.y, rect.height, height, vertical),

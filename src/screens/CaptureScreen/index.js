@@ -17,7 +17,7 @@ const SOURCES = {
     waitingLabel: 'Opening the camera…',
     deniedTitle: 'Camera access is off',
     deniedDetail:
-      'Allow the camera in Settings to photograph a subject or your own painting. Pictures stay on this device.',
+      'To photograph a subject or your own painting, allow Underpaint to use the camera in Settings. Nothing leaves this device.',
     retryLabel: 'Take another photo',
     otherSource: 'library',
     otherSourceLabel: 'Import a picture instead',
@@ -28,7 +28,7 @@ const SOURCES = {
     waitingLabel: 'Getting your picture…',
     deniedTitle: 'Photo access is off',
     deniedDetail:
-      'Allow photos in Settings to choose a reference or a master painting. Pictures stay on this device.',
+      'To import a reference or a master painting, allow Underpaint to see your photos in Settings. Nothing leaves this device.',
     retryLabel: 'Choose another picture',
     otherSource: 'camera',
     otherSourceLabel: 'Use the camera instead',

@@ -1,6 +1,7 @@
 // Prepares a picked file for the crop editor, and removes the files that the screen is left with.
 import { useEffect, useRef, useState } from 'react';
 import { useStore } from '../../hooks/useStore';
+import { discardFile } from '../../studies/temporaryFiles';
 import { createCropPreview } from '../../studies/workingCopy';
 
 /**
@@ -21,7 +22,7 @@ export function useCropPreview(pickedImage) {
       (error) => ({ pickedImage, error }),
     );
     preparation.then((outcome) => {
-      if (outcome.error) files.remove(pickedImage.uri);
+      if (outcome.error) discardFile(files, pickedImage.uri);
       if (isCurrent) setResult(outcome);
     });
     return () => {
@@ -29,7 +30,7 @@ export function useCropPreview(pickedImage) {
       preparation.then(({ preview }) => {
         if (!preview) return;
         preview.remove();
-        if (!isClaimedRef.current) files.remove(pickedImage.uri);
+        if (!isClaimedRef.current) discardFile(files, pickedImage.uri);
       });
     };
   }, [store, pickedImage]);

@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useCallback, useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { useStore } from '../../hooks/useStore';
+import { discardFile } from '../../studies/temporaryFiles';
 
 async function requestImage(picker, source) {
   try {
@@ -33,7 +34,7 @@ export function useImagePick(initialPick) {
     let isCurrent = true;
     requestImage(picker, source).then((outcome) => {
       if (!isCurrent) {
-        if (outcome.pickedImage) files.remove(outcome.pickedImage.uri);
+        if (outcome.pickedImage) discardFile(files, outcome.pickedImage.uri);
       } else if (outcome.isCancelled) navigation.goBack();
       else setPick({ source, ...outcome });
     });

@@ -4,26 +4,26 @@ export const PATTERN_TOPICS = {
   valueKey: {
     title: 'Value keys',
     icon: 'contrast-outline',
-    preview: 'Whether you lean to dark, middle or light pictures',
+    preview: 'Whether you lean dark or light',
   },
   temperature: {
     title: 'Warm and cool',
     icon: 'thermometer-outline',
-    preview: 'The balance of temperature in your pictures',
-  },
-  pigment: {
-    title: 'Recurring pigments',
-    icon: 'color-palette-outline',
-    preview: 'The colors that your palettes keep returning to',
+    preview: 'Which one leads in your pictures',
   },
   harmony: {
     title: 'Harmonies',
     icon: 'color-filter-outline',
-    preview: 'The color schemes that you are drawn to',
+    preview: 'The schemes you are drawn to',
+  },
+  pigment: {
+    title: 'Recurring pigments',
+    icon: 'color-palette-outline',
+    preview: 'The colors you keep returning to',
   },
   guide: {
     title: 'Composition guides',
     icon: 'grid-outline',
-    preview: 'The structures that your pictures are built on',
+    preview: 'The structures you build on',
   },
 };

@@ -38,10 +38,10 @@ function PatternsContent({ patterns }) {
       <View style={columnStyle}>
         <TopicCard topic="valueKey" patterns={patterns} />
         <TopicCard topic="temperature" patterns={patterns} />
+        <TopicCard topic="harmony" patterns={patterns} />
       </View>
       <View style={columnStyle}>
         <TopicCard topic="pigment" patterns={patterns} />
-        <TopicCard topic="harmony" patterns={patterns} />
         {areGuidesLocked ? <LockedGuidesCard /> : <TopicCard topic="guide" patterns={patterns} />}
       </View>
     </ScrollContent>

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { getAdjustableProps } from '../../../components/getAdjustableProps';
 import { colors, MIN_TOUCH_SIZE } from '../../../constants/theme';
+import { CropScrim } from './CropScrim';
 
 const HANDLE_LENGTH = 22;
 const HANDLE_STROKE = 4;
@@ -20,16 +21,6 @@ const EDGES = [
  * @param onStepEdge receives an edge's handle, and 1 (right or down) or -1
  */
 export function CropFrame({ rect, draggedRect, pictureSize, onStepEdge }) {
-  // The scrim is the border of a view as large as the picture, whose content box is the frame.
-  const scrimStyle = useAnimatedStyle(() => {
-    const { x, y, width, height } = draggedRect.get();
-    return {
-      borderLeftWidth: x * pictureSize.width,
-      borderTopWidth: y * pictureSize.height,
-      borderRightWidth: Math.max(0, 1 - x - width) * pictureSize.width,
-      borderBottomWidth: Math.max(0, 1 - y - height) * pictureSize.height,
-    };
-  });
   const frameStyle = useAnimatedStyle(() => {
     const { x, y, width, height } = draggedRect.get();
     return {
@@ -48,7 +39,7 @@ export function CropFrame({ rect, draggedRect, pictureSize, onStepEdge }) {
 
   return (
     <>
-      <Animated.View style={[StyleSheet.absoluteFill, styles.scrim, scrimStyle]} />
+      <CropScrim draggedRect={draggedRect} pictureSize={pictureSize} />
       <Animated.View style={[styles.frame, frameStyle]}>
         <View style={[styles.thirds, styles.middleColumn]} />
         <View style={[styles.thirds, styles.middleRow]} />
@@ -76,7 +67,6 @@ export function CropFrame({ rect, draggedRect, pictureSize, onStepEdge }) {
 }
 
 const styles = StyleSheet.create({
-  scrim: { borderColor: colors.scrim },
   frame: { position: 'absolute', alignItems: 'center', justifyContent: 'center' },
   outline: { borderWidth: 1, borderColor: colors.card },
   thirds: { position: 'absolute', borderColor: colors.card, opacity: 0.4 },

@@ -4,7 +4,7 @@ import { Image, StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { colors, spacing } from '../../../constants/theme';
+import { spacing } from '../../../constants/theme';
 import { fitRect } from '../../../rendering/fitRect';
 import { dragFrame, findHandle, rotateSize } from '../cropGeometry';
 import { CropFrame } from './CropFrame';
@@ -100,6 +100,5 @@ export function CropStage({ uri, imageSize, quarterTurns, rect, isRatioLocked, o
 const styles = StyleSheet.create({
   stage: { flex: 1, alignItems: 'center', justifyContent: 'center' },
   picture: { position: 'absolute', alignItems: 'center', justifyContent: 'center' },
-  // Transparent pixels show as white, as they will in the study.
-  image: { position: 'absolute', backgroundColor: colors.card },
+  image: { position: 'absolute' },
 });

@@ -12,7 +12,7 @@ import { WipeOverlay } from './WipeOverlay';
 
 const STAGE_PADDING = spacing.sm;
 const MIN_PICTURE_HEIGHT = 120;
-const MAX_WINDOW_FRACTION = 0.42;
+const MAX_WINDOW_FRACTION = 0.46;
 
 /** The height of the taller picture, when `columnCount` pictures share the window's width. */
 function measurePictureHeight(sides, columnCount, windowSize) {
@@ -47,7 +47,7 @@ export function CompareStage({ sides, isWipe, onReplaceStudy }) {
             <AppText
               variant="label"
               color={colors.inverseText}
-              numberOfLines={2}
+              numberOfLines={1}
               style={styles.name}
             >
               {study.name}

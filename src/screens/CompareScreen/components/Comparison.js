@@ -38,6 +38,8 @@ export function Comparison({
     [firstStudy, secondStudy, viewSettings, hasSameThresholds, isPremium],
   );
   const columnStyle = [styles.column, isWide && styles.wideColumn];
+  const differencesCard = <DifferencesCard sides={sides} />;
+  const palettesCard = <PalettesCard sides={sides} />;
 
   return (
     <ScrollContent contentContainerStyle={styles.content}>
@@ -65,10 +67,10 @@ export function Comparison({
             onChangeViewSettings={onChangeViewSettings}
             onChangeSameThresholds={(isOn) => onChangeOptions({ hasSameThresholds: isOn })}
           />
-          <DifferencesCard sides={sides} />
+          {isWide ? palettesCard : differencesCard}
         </View>
         <View style={columnStyle}>
-          <PalettesCard sides={sides} />
+          {isWide ? differencesCard : palettesCard}
           <HarmoniesCard sides={sides} />
         </View>
       </View>

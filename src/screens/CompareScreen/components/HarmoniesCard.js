@@ -8,7 +8,7 @@ import { spacing } from '../../../constants/theme';
 import { SideColumns } from './SideColumns';
 
 // Two wheels and their gap fit a card on a 320-point screen.
-const WHEEL_DIAMETER = 124;
+const WHEEL_DIAMETER = 120;
 
 function HarmonyReading({ side: { analysis } }) {
   const { title, sentence } = describeHarmony(analysis);
@@ -16,7 +16,7 @@ function HarmonyReading({ side: { analysis } }) {
     <>
       <HarmonyWheel analysis={analysis} size={WHEEL_DIAMETER} />
       <View accessible style={styles.texts}>
-        <AppText variant="rowTitle">{title}</AppText>
+        <AppText variant="label">{title}</AppText>
         <AppText variant="note" isSecondary>
           {Math.round(analysis.harmonyFit * 100)}% fit
         </AppText>

@@ -28,7 +28,7 @@ export function ModeReadingsCard({
         <>
           <SwitchRow
             label="Same thresholds"
-            detail="Read the second with the first's bands"
+            detail="Use the first’s bands for both"
             isOn={hasSameThresholds}
             onChange={onChangeSameThresholds}
           />

@@ -10,25 +10,18 @@ export function ShareList({ shares }) {
   const percentages = roundPercentages(shares.map((share) => share.weight));
   return (
     <>
-      <ProportionBar segments={shares} style={styles.bar} />
+      <ProportionBar segments={shares} style={[styles.outline, styles.bar]} />
       {shares.map(({ hex, label, detail }, index) => (
         <View key={index} accessible style={styles.row}>
-          <View style={[styles.swatch, detail && styles.tallSwatch, { backgroundColor: hex }]} />
-          <View style={styles.texts}>
-            <View style={styles.firstLine}>
-              <AppText variant="note" numberOfLines={detail ? 1 : 2} style={styles.texts}>
-                {label}
+          <View style={[styles.outline, styles.swatch, { backgroundColor: hex }]} />
+          <View style={styles.fill}>
+            {detail && <AppText variant="note">{label}</AppText>}
+            <View style={styles.lastLine}>
+              <AppText variant={detail ? 'caption' : 'note'} isSecondary={Boolean(detail)}>
+                {detail ?? label}
               </AppText>
-              {!detail && <AppText variant="label">{percentages[index]}%</AppText>}
+              <AppText variant="label">{percentages[index]}%</AppText>
             </View>
-            {detail && (
-              <View style={styles.firstLine}>
-                <AppText variant="caption" isSecondary style={styles.texts}>
-                  {detail}
-                </AppText>
-                <AppText variant="label">{percentages[index]}%</AppText>
-              </View>
-            )}
           </View>
         </View>
       ))}
@@ -37,16 +30,15 @@ export function ShareList({ shares }) {
 }
 
 const styles = StyleSheet.create({
+  outline: { borderWidth: StyleSheet.hairlineWidth, borderColor: colors.border },
   bar: { height: 32, borderRadius: spacing.sm },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  swatch: {
-    width: 14,
-    height: 14,
-    borderRadius: spacing.xs,
-    borderWidth: StyleSheet.hairlineWidth,
-    borderColor: colors.strongBorder,
+  row: { flexDirection: 'row', gap: spacing.sm },
+  swatch: { width: 18, borderRadius: 5 },
+  fill: { flex: 1 },
+  lastLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
   },
-  tallSwatch: { height: 'auto', alignSelf: 'stretch' },
-  texts: { flex: 1 },
-  firstLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
 });

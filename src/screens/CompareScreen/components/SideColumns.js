@@ -1,7 +1,7 @@
 // The same reading of both studies, each under its name: in two columns, or stacked for large text.
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
-import { spacing } from '../../../constants/theme';
+import { colors, spacing } from '../../../constants/theme';
 import { SideBadge } from './SideBadge';
 
 const MAX_TWO_COLUMN_FONT_SCALE = 1.3;
@@ -11,6 +11,7 @@ export function SideColumns({ sides, Reading }) {
   const isStacked = useWindowDimensions().fontScale > MAX_TWO_COLUMN_FONT_SCALE;
   return (
     <View style={[styles.columns, !isStacked && styles.row]}>
+      {!isStacked && <View style={styles.divider} />}
       {sides.map((side, index) => (
         <View key={index} style={[styles.column, !isStacked && styles.fill]}>
           <View style={[styles.row, styles.heading]}>
@@ -27,7 +28,14 @@ export function SideColumns({ sides, Reading }) {
 }
 
 const styles = StyleSheet.create({
-  columns: { gap: spacing.lg },
+  columns: { gap: spacing.xl },
+  divider: {
+    position: 'absolute',
+    left: '50%',
+    width: 1,
+    height: '100%',
+    backgroundColor: colors.border,
+  },
   column: { gap: spacing.sm },
   row: { flexDirection: 'row' },
   fill: { flex: 1 },

@@ -1,14 +1,13 @@
 // The small picture that stands for a chart entry: a swatch, a hue pattern or a guide's scene.
 import { StyleSheet, View } from 'react-native';
 import { HUE_OFFSETS } from '../../../analysis/harmony/analyzeHarmony';
-import { getWheelColor } from '../../../color/paintersWheel';
 import { getPigment } from '../../../color/pigments';
 import { IllustrationThumbnail } from '../../../components/IllustrationThumbnail';
 import { ProportionBar } from '../../../components/ProportionBar';
 import { colors, radii } from '../../../constants/theme';
 
 const SYMBOL_SIZE = 40;
-const DOT_SIZE = 10;
+const DOT_SIZE = 7;
 
 const TEMPERATURE_HEXES = {
   warm: [colors.warm],
@@ -22,16 +21,10 @@ function HuePattern({ harmonyType }) {
     <View style={styles.wheel}>
       <View style={styles.rim} />
       {HUE_OFFSETS[harmonyType].map((angle) => (
-        <View
-          key={angle}
-          style={[
-            styles.dot,
-            {
-              backgroundColor: getWheelColor(angle),
-              transform: [{ rotate: `${angle}deg` }, { translateY: (DOT_SIZE - SYMBOL_SIZE) / 2 }],
-            },
-          ]}
-        />
+        <View key={angle} style={[styles.spoke, { transform: [{ rotate: `${angle}deg` }] }]}>
+          <View style={styles.dot} />
+          <View style={styles.line} />
+        </View>
       ))}
     </View>
   );
@@ -39,7 +32,9 @@ function HuePattern({ harmonyType }) {
 
 export function EntrySymbol({ topic, entryId }) {
   if (topic === 'harmony') return <HuePattern harmonyType={entryId} />;
-  if (topic === 'guide') return <IllustrationThumbnail entryId={entryId} style={styles.tile} />;
+  if (topic === 'guide') {
+    return <IllustrationThumbnail entryId={entryId} style={[styles.tile, styles.scene]} />;
+  }
   const hexes = topic === 'pigment' ? [getPigment(entryId).hex] : TEMPERATURE_HEXES[entryId];
   return (
     <ProportionBar
@@ -51,6 +46,7 @@ export function EntrySymbol({ topic, entryId }) {
 
 const styles = StyleSheet.create({
   tile: { width: SYMBOL_SIZE, height: SYMBOL_SIZE, borderRadius: radii.input },
+  scene: { width: (SYMBOL_SIZE * 4) / 3 },
   swatch: { borderWidth: StyleSheet.hairlineWidth, borderColor: colors.border },
   wheel: {
     width: SYMBOL_SIZE,
@@ -59,11 +55,19 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   rim: {
-    width: SYMBOL_SIZE - DOT_SIZE + 2,
-    height: SYMBOL_SIZE - DOT_SIZE + 2,
+    width: SYMBOL_SIZE - DOT_SIZE,
+    height: SYMBOL_SIZE - DOT_SIZE,
     borderRadius: radii.round,
-    borderWidth: 2,
-    borderColor: colors.border,
+    borderWidth: 1.5,
+    borderColor: colors.strongBorder,
+    backgroundColor: colors.control,
   },
-  dot: { position: 'absolute', width: DOT_SIZE, height: DOT_SIZE, borderRadius: radii.round },
+  spoke: { position: 'absolute', height: SYMBOL_SIZE, alignItems: 'center' },
+  dot: {
+    width: DOT_SIZE,
+    height: DOT_SIZE,
+    borderRadius: radii.round,
+    backgroundColor: colors.text,
+  },
+  line: { width: 1.5, height: SYMBOL_SIZE / 2 - DOT_SIZE, backgroundColor: colors.text },
 });

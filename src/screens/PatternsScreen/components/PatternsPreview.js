@@ -33,4 +33,6 @@ export function PatternsPreview({ studyCount, areGuidesLocked }) {
   );
 }
 
-const styles = StyleSheet.create({ card: { gap: 0, paddingVertical: spacing.sm } });
+const styles = StyleSheet.create({
+  card: { gap: 0, marginBottom: spacing.sm, paddingVertical: spacing.sm },
+});

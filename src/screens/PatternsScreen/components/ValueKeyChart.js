@@ -2,7 +2,7 @@
 import { Image, StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Touchable } from '../../../components/Touchable';
-import { colors, radii, spacing } from '../../../constants/theme';
+import { colors, spacing } from '../../../constants/theme';
 
 const KEY_GRAYS = { low: '#2A2C30', middle: '#85888E', high: '#DDDFE3' };
 const MAX_COLUMN_HEIGHT = 104;
@@ -43,7 +43,7 @@ export function ValueKeyChart({ entries }) {
 const styles = StyleSheet.create({
   chart: { flexDirection: 'row', gap: spacing.sm },
   entry: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', gap: 6 },
-  column: { width: '100%', borderRadius: radii.input },
+  column: { width: '100%', borderRadius: spacing.sm },
   thumbnails: { height: 26, flexDirection: 'row', gap: 2 },
   thumbnail: { width: 26, height: 26, borderRadius: 6, backgroundColor: colors.border },
 });
