@@ -1,4 +1,5 @@
 // The store's operations on studies. Each keeps the Library's list in step with the disk.
+import { readMapDisplayUris } from '../studies/analysisRecord';
 import { createStudy } from '../studies/createStudy';
 import { openStudy } from '../studies/openStudy';
 import { retryStudy } from '../studies/retryStudy';
@@ -121,6 +122,14 @@ export function createStudyActions(context, library, isPremium$) {
         publishStudy(openedStudy.study);
         return openedStudy;
       }),
+
+    /** Resolves with the previews of a study without decoding it, or with null if it has none. */
+    getMapUris: (studyId) =>
+      runStudyTask(
+        studyId,
+        ({ location }) => readMapDisplayUris(files, location),
+        () => null,
+      ),
 
     renameStudy: (studyId, name) =>
       editStudy(studyId, () => ({ name: studyNameSchema.parse(name) })),

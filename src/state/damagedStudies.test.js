@@ -117,6 +117,14 @@ test('a study without its thumbnail is ready, and shows its image instead', asyn
   expect((await readOpenedStudy(store, studyId)).thumbnailUri).toBe(`${studyUri}image.png`);
 });
 
+test('getMapUris gives the maps of a study, or null if one is missing', async () => {
+  files.remove(`${studyUri}value.png`);
+  const store = await launchStore(files);
+  const { mapUris } = await readOpenedStudy(initialStore, intactId);
+  expect(await store.getMapUris(intactId)).toEqual(mapUris);
+  expect(await store.getMapUris(studyId)).toBeNull();
+});
+
 test('unknown files among the studies are neither listed nor removed', async () => {
   const uris = ['studies/.DS_Store', 'studies/7', 'studies/0/notes.txt'].map(
     (path) => files.documentUri + path,

@@ -18,6 +18,7 @@ import {
 } from '../../tests/support/storeHarness';
 import { ANALYSIS_VERSION } from '../analysis/analyzeImage';
 
+jest.mock('../analysis/analyzeImage', () => require('../../tests/support/cachedAnalysis'));
 // The tests launch the app hundreds of times, and compiling the shaders would dominate each launch.
 jest.mock('../rendering/createRenderer', () => {
   const { createRenderer } = jest.requireActual('../rendering/createRenderer');

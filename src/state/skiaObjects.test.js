@@ -11,6 +11,8 @@ import {
 } from '../../tests/support/storeHarness';
 import { trackSkiaObjects } from '../../tests/support/trackSkiaObjects';
 
+jest.mock('../analysis/analyzeImage', () => require('../../tests/support/cachedAnalysis'));
+
 let files;
 let store;
 let tracker;

@@ -14,6 +14,8 @@ import { MODES } from '../constants/identifiers';
 import { DEFAULT_VIEW_SETTINGS } from '../constants/viewSettings';
 import { restrictViewSettings } from '../studies/tierRules';
 
+jest.mock('../analysis/analyzeImage', () => require('../../tests/support/cachedAnalysis'));
+
 const INITIAL_STUDY_COUNT = 19;
 
 const getNewestId = ({ store }) => store.studies$.peek()[0].id;

@@ -19,11 +19,25 @@ const getMapUri = (files, location, kind) => files.documentUri + getMapPath(loca
 const getAnalysisUri = (files, location) =>
   `${files.documentUri}${location.directoryPath}analysis.json`;
 
+const hasMaps = (files, location) =>
+  MAP_KINDS.every((kind) => files.exists(getMapUri(files, location, kind)));
+
 // Parsing keeps the result of `analyzeImage` and drops what only the record has.
 const analysisRecordSchema = z.pipe(z.looseObject(analysisMetadataSchema.shape), analysisSchema);
 
+/** Returns `{ value, temperature, saturation }`. */
 export function getMapDisplayUris(files, location) {
   return mapKinds((kind) => [kind, files.getDisplayUri(getMapUri(files, location, kind))]);
+}
+
+/** The same for a study that is not open, or null unless its record and every map are present. */
+export async function readMapDisplayUris(files, location) {
+  const { record } = await readRecord(
+    files,
+    getAnalysisUri(files, location),
+    analysisMetadataSchema,
+  );
+  return record && hasMaps(files, location) ? getMapDisplayUris(files, location) : null;
 }
 
 /** Resolves with the analysis, or with null if it is outdated or incomplete and must be recomputed. */
@@ -38,7 +52,7 @@ export async function readAnalysis(files, location, study) {
     json.studyId === study.id &&
     record.version === ANALYSIS_VERSION &&
     study.summary?.analysisVersion === ANALYSIS_VERSION &&
-    MAP_KINDS.every((kind) => files.exists(getMapUri(files, location, kind)));
+    hasMaps(files, location);
   return isCurrent ? record : null;
 }
 
