@@ -8,7 +8,8 @@ export const { ANALYSIS_VERSION } = actual;
 /** The real analysis, run once per distinct input. */
 export async function analyzeImage(input, options) {
   const key = String(input.grid.pixels);
-  if (!analysesByInput.has(key))
+  if (!analysesByInput.has(key)) {
     analysesByInput.set(key, await actual.analyzeImage(input, options));
+  }
   return analysesByInput.get(key);
 }
