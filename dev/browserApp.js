@@ -3,12 +3,18 @@ import { useEffect } from 'react';
 
 import { App } from '../src/App';
 import { createBrowserServices } from './browser/browserServices';
+import { duplicateStudy } from './duplicateStudy';
 import { createFakeBilling } from './fakeBilling';
 import { DevPanel } from './panel/DevPanel';
 
 function PreviewOverlay({ store, billing }) {
   useEffect(() => {
-    globalThis.underpaintPreview = { services: store.services, billing, store };
+    globalThis.underpaintPreview = {
+      services: store.services,
+      billing,
+      store,
+      duplicateStudy: (copyCount) => duplicateStudy(store.services, copyCount),
+    };
   }, [store, billing]);
   return <DevPanel store={store} billing={billing} />;
 }

@@ -27,6 +27,6 @@ async function checkRelease() {
 }
 
 checkRelease().catch((error) => {
-  console.error(error);
+  console.error(error.message);
   process.exitCode = 1;
 });
