@@ -2,7 +2,7 @@
 import { selectionAsync } from 'expo-haptics';
 import { Image, ScrollView, StyleSheet, View } from 'react-native';
 import { MODES } from '../constants/identifiers';
-import { colors, radii, spacing } from '../constants/theme';
+import { colors, radii } from '../constants/theme';
 import { MODE_LABELS } from '../content/labels';
 import { useIsPremium } from '../hooks/useIsPremium';
 import { isModeLocked } from '../studies/tierRules';
@@ -10,7 +10,8 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
-const TILE_SIZE = 48;
+// All six fit from 360 points of width; below that, part of the last one shows that the bar scrolls.
+const TILE_SIZE = 44;
 
 /**
  * @param openedStudy supplies the previews
@@ -84,8 +85,8 @@ function ModeTab({ mode, previewUri, isSelected, isLocked, onPress }) {
 
 const styles = StyleSheet.create({
   bar: { flexGrow: 0, flexShrink: 0 },
-  tabs: { flexGrow: 1, justifyContent: 'space-evenly', paddingHorizontal: spacing.xs },
-  tab: { alignItems: 'center', gap: 2, paddingHorizontal: 2 },
+  tabs: { flexGrow: 1, justifyContent: 'space-evenly', paddingHorizontal: 2 },
+  tab: { alignItems: 'center', gap: 2, paddingHorizontal: 1.5 },
   outline: { padding: 2, borderRadius: radii.tile + 3, borderWidth: 2, borderColor: 'transparent' },
   selectedOutline: { borderColor: colors.text },
   tile: {

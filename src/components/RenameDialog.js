@@ -71,6 +71,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.input,
     borderWidth: 1.5,
     borderColor: colors.text,
+    outlineStyle: 'solid',
     outlineWidth: 0,
     color: colors.text,
     fontFamily: textStyles.body.fontFamily,

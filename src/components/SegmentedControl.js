@@ -12,7 +12,8 @@ import { Touchable } from './Touchable';
  * @param columnCount splits the track into equal columns; by default options fit their labels
  */
 export function SegmentedControl({ label, options, value, onChange, columnCount, style }) {
-  const columnStyle = columnCount && { width: `${100 / columnCount}%`, flexGrow: 0 };
+  // Rounded down so that a full row never wraps; the columns then grow to fill it.
+  const columnStyle = columnCount && { flexBasis: `${Math.floor(100 / columnCount)}%` };
   return (
     <View role="radiogroup" aria-label={label} style={[styles.track, style]}>
       {options.map((option) => {

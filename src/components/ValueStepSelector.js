@@ -1,5 +1,6 @@
-// Chooses the number of value steps. It scrolls where its touch targets would not fit.
-import { ScrollView, StyleSheet } from 'react-native';
+// Chooses the number of value steps. It takes two rows where its touch targets do not fit in one.
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { MAX_VALUE_STEPS, MIN_VALUE_STEPS, NOTAN_VALUE_STEPS } from '../constants/limits';
 import { MIN_TOUCH_SIZE } from '../constants/theme';
 import { useIsPremium } from '../hooks/useIsPremium';
@@ -14,6 +15,8 @@ const STEP_COUNTS = Array.from(
 /** @param onChange is also called for a locked step count */
 export function ValueStepSelector({ valueSteps, onChange }) {
   const isPremium = useIsPremium();
+  const [width, setWidth] = useState(Infinity);
+  const rowCount = width < STEP_COUNTS.length * MIN_TOUCH_SIZE ? 2 : 1;
   const options = STEP_COUNTS.map((stepCount) => ({
     value: stepCount,
     label: String(stepCount),
@@ -21,26 +24,22 @@ export function ValueStepSelector({ valueSteps, onChange }) {
     isLocked: !isPremium && requiresPremium({ valueSteps: stepCount }),
   }));
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      style={styles.scroller}
-      contentContainerStyle={styles.track}
+    <View
+      style={styles.container}
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
     >
       <SegmentedControl
         label="Value steps"
         options={options}
-        columnCount={options.length}
+        columnCount={options.length / rowCount}
         value={valueSteps}
         onChange={onChange}
-        style={styles.track}
       />
-    </ScrollView>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   // Reaches into the card's padding, so that all eight targets fit on a 390 pt phone.
-  scroller: { flexGrow: 0, marginHorizontal: -9, borderRadius: MIN_TOUCH_SIZE / 2 },
-  track: { flexGrow: 1, width: STEP_COUNTS.length * MIN_TOUCH_SIZE },
+  container: { marginHorizontal: -9 },
 });

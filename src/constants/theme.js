@@ -36,6 +36,9 @@ export const PRESSED_OPACITY = 0.6;
 /** Single-column content stops growing at this width on a tablet. */
 export const MAX_CONTENT_WIDTH = 640;
 
+/** A window narrower than this gets tighter layouts. */
+export const NARROW_WINDOW_WIDTH = 360;
+
 /** A window at least this wide gets two-pane layouts. */
 export const WIDE_WINDOW_WIDTH = 700;
 

@@ -5,7 +5,7 @@ import { MAX_VALUE_STEPS } from '../../../constants/limits';
 import { colors, radii } from '../../../constants/theme';
 
 const STEP_GRAYS = Array.from({ length: MAX_VALUE_STEPS }, (_, index) =>
-  convertLabToHex([10 + index * 9, 0, 0]),
+  convertLabToHex([10 + index * 8, 0, 0]),
 );
 
 /** @param progress from 0 to 1; the first step shows from the start */
@@ -36,11 +36,9 @@ const styles = StyleSheet.create({
     width: 252,
     height: 56,
     flexDirection: 'row',
+    gap: 3,
     overflow: 'hidden',
     borderRadius: radii.tile,
-    borderWidth: 1,
-    borderColor: colors.strongBorder,
-    backgroundColor: colors.card,
   },
-  step: { flex: 1 },
+  step: { flex: 1, backgroundColor: colors.border },
 });

@@ -3,12 +3,10 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { IconButton } from '../../../components/IconButton';
-import { colors, radii, spacing } from '../../../constants/theme';
+import { colors, NARROW_WINDOW_WIDTH, radii, spacing } from '../../../constants/theme';
 import { useIsPremium } from '../../../hooks/useIsPremium';
 import { getStudyLimit } from '../../../studies/tierRules';
 import { headerStyles } from '../styles';
-
-const MIN_WIDTH_FOR_LARGE_TITLE = 360;
 
 export function LibraryHeader({ studyCount, onSearch }) {
   const navigation = useNavigation();
@@ -20,7 +18,7 @@ export function LibraryHeader({ studyCount, onSearch }) {
       <View style={styles.titleGroup}>
         <AppText
           role="heading"
-          variant={width < MIN_WIDTH_FOR_LARGE_TITLE ? 'section' : 'display'}
+          variant={width < NARROW_WINDOW_WIDTH ? 'section' : 'display'}
           isCompact
         >
           Studies

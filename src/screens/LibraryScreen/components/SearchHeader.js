@@ -47,6 +47,7 @@ const styles = StyleSheet.create({
     flex: 1,
     minWidth: 0,
     minHeight: MIN_TOUCH_SIZE,
+    outlineStyle: 'solid',
     outlineWidth: 0,
     color: colors.text,
     fontFamily: fonts.regular,

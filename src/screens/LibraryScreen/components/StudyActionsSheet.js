@@ -15,7 +15,7 @@ export function StudyActionsSheet({ study, onRetry, onRename, onCompare, onDelet
       {errorCode && <ErrorNotice {...getErrorMessage({ code: errorCode })} />}
       <View>
         {study.status === 'failed' && <ListRow icon="refresh" label="Retry" onPress={onRetry} />}
-        {!errorCode && <ListRow icon="pencil-outline" label="Rename" onPress={onRename} />}
+        {!errorCode && <ListRow icon="create-outline" label="Rename" onPress={onRename} />}
         {study.status === 'ready' && onCompare && (
           <ListRow icon="git-compare-outline" label="Compare with…" onPress={onCompare} />
         )}

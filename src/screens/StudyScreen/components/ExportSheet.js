@@ -23,7 +23,7 @@ import { exportStudy, planExport } from '../../../studies/exportStudy';
 import { isModeLocked } from '../../../studies/tierRules';
 import { panelStyles } from '../styles';
 
-const PREVIEW_HEIGHT_FRACTION = 0.3;
+const PREVIEW_HEIGHT_FRACTION = 0.27;
 
 const KIND_OPTIONS = [
   { value: 'view', label: 'One view' },

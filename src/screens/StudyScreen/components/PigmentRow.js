@@ -7,7 +7,13 @@ import { describePigmentMatch, getPigment } from '../../../color/pigments';
 import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
 import { Touchable } from '../../../components/Touchable';
-import { colors, MIN_TOUCH_SIZE, radii, spacing } from '../../../constants/theme';
+import {
+  colors,
+  MIN_TOUCH_SIZE,
+  NARROW_WINDOW_WIDTH,
+  radii,
+  spacing,
+} from '../../../constants/theme';
 import { useToast } from '../../../hooks/useToast';
 import { panelStyles } from '../styles';
 
@@ -17,7 +23,10 @@ const SWATCH_SIZE = 40;
 
 export function PigmentRow({ color, percentage, isHighlighted, onPress }) {
   const showToast = useToast();
-  const { fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
+  // A narrow phone has no room for a column of shares, so each goes on its swatch.
+  const isNarrow = width < NARROW_WINDOW_WIDTH;
+  const swatchTextColor = chooseTextColor(color.hex);
   const { name, colorIndex } = getPigment(color.pigmentId);
   const detail = `${colorIndex} · ${describePigmentMatch(color.deltaE)}`;
 
@@ -37,7 +46,12 @@ export function PigmentRow({ color, percentage, isHighlighted, onPress }) {
         style={[styles.pigment, { flexBasis: SWATCH_SIZE + MIN_NAME_WIDTH * fontScale }]}
       >
         <View style={[styles.swatch, { backgroundColor: color.hex }]}>
-          {isHighlighted && <Icon name="eye" size={18} color={chooseTextColor(color.hex)} />}
+          {isHighlighted && <Icon name="eye" size={18} color={swatchTextColor} />}
+          {!isHighlighted && isNarrow && (
+            <AppText variant="label" isCompact color={swatchTextColor}>
+              {percentage}%
+            </AppText>
+          )}
         </View>
         <View style={panelStyles.fill}>
           <AppText variant="rowTitle">{name}</AppText>
@@ -54,9 +68,11 @@ export function PigmentRow({ color, percentage, isHighlighted, onPress }) {
             </AppText>
           </View>
         </Touchable>
-        <AppText aria-hidden variant="button" style={panelStyles.number}>
-          {percentage}%
-        </AppText>
+        {!isNarrow && (
+          <AppText aria-hidden variant="button" style={panelStyles.number}>
+            {percentage}%
+          </AppText>
+        )}
       </View>
     </View>
   );
@@ -81,7 +97,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.input,
     boxShadow: 'inset 0 0 0 1px rgba(0, 0, 0, 0.08)',
   },
-  figures: { flexDirection: 'row', alignItems: 'center', marginLeft: 'auto' },
+  figures: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, marginLeft: 'auto' },
   hexTarget: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
   hex: {
     minWidth: 76,

@@ -36,7 +36,7 @@ export function StudyOverlay({ kind, name, studyState, onChangeKind }) {
       return (
         <Sheet title={name} onClose={closeOverlay}>
           <View>
-            <ListRow icon="pencil-outline" label="Rename" onPress={() => onChangeKind('rename')} />
+            <ListRow icon="create-outline" label="Rename" onPress={() => onChangeKind('rename')} />
             {hasOtherReadyStudy() && (
               <ListRow
                 icon="git-compare-outline"
