@@ -2,11 +2,11 @@
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
+import { ShareLegend } from '../../../components/ShareLegend';
 import { radii, saturationRamp, spacing } from '../../../constants/theme';
 import { getSaturationShares } from '../../../studies/describeView';
 import { panelStyles } from '../styles';
 import { LearnLink } from './LearnLink';
-import { ShareLegend } from './ShareLegend';
 
 export function SaturationPanel({ studyState: { analysis } }) {
   return (

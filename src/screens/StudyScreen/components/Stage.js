@@ -2,12 +2,11 @@
 import { useObservable, useSelector } from '@legendapp/state/react';
 import { useCallback } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
+import { drawStagedView } from '../../../components/drawStagedView';
 import { SkiaDrawing } from '../../../components/SkiaDrawing';
 import { colors, spacing } from '../../../constants/theme';
 import { useStore } from '../../../hooks/useStore';
 import { createView } from '../../../rendering/createView';
-import { drawStudyView } from '../../../rendering/drawStudyView';
-import { fitRect } from '../../../rendering/fitRect';
 import { describeView } from '../../../studies/describeView';
 import { useZoom } from '../useZoom';
 import { StageButton } from './StageButton';
@@ -28,8 +27,7 @@ export function Stage({ studyState, onOpenEasel, style }) {
       const view = isHeld$.get()
         ? createView(analysis, { ...viewSettings$.get(), mode: 'original', highlight: null })
         : view$.get();
-      const { image, study } = openedStudy;
-      drawStudyView(renderer, canvas, { image, view, rect: fitRect(study, size) });
+      drawStagedView(renderer, canvas, { image: openedStudy.image, view, size });
     },
     [renderer, openedStudy, analysis, viewSettings$, view$, isHeld$],
   );

@@ -3,6 +3,7 @@ import { useSelector } from '@legendapp/state/react';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
+import { ShareLegend } from '../../../components/ShareLegend';
 import { ProportionBar } from '../../../components/ProportionBar';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { SwitchRow } from '../../../components/SwitchRow';
@@ -10,7 +11,6 @@ import { colors, radii, spacing } from '../../../constants/theme';
 import { getTemperatureShares } from '../../../studies/describeView';
 import { panelStyles } from '../styles';
 import { LearnLink } from './LearnLink';
-import { ShareLegend } from './ShareLegend';
 
 const SHARE_COLORS = [colors.warm, colors.chartNeutral, colors.cool];
 

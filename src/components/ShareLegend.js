@@ -1,7 +1,7 @@
 // Three percentages with their names, spread under a bar.
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../../components/AppText';
-import { spacing } from '../../../constants/theme';
+import { AppText } from './AppText';
+import { spacing } from '../constants/theme';
 
 /** @param shares `[{ name, percentage }]` */
 export function ShareLegend({ shares }) {
