@@ -52,11 +52,12 @@ function measureVisibility(solids, origin, lightDirection) {
   return smoothStep(0, 1, visibility);
 }
 
-/** 0 in a crevice, 1 in the open. */
+/** From 0.2 in a crevice to 1 in the open. */
 function measureOpenness(solids, point, normal) {
   const lengths = [0.05, 0.15, 0.3, 0.6];
   const ratios = lengths.map((length) => getSceneDistance(solids, point, normal, length) / length);
-  return smoothStep(0, 0.75, ratios.reduce((sum, ratio) => sum + ratio) / lengths.length);
+  const meanRatio = ratios.reduce((sum, ratio) => sum + ratio) / lengths.length;
+  return 0.2 + 0.8 * smoothStep(-0.1, 0.8, meanRatio);
 }
 
 /**
@@ -85,7 +86,7 @@ export function createStillLife({ solids, view, light }) {
     const keyLight = light.intensity * visibility * measureBeam(point);
     const diffuse = keyLight * Math.max(0, multiplyDot(normal, lightDirection));
     const halfVector = normalizeVector(addScaled(lightDirection, direction, -1));
-    const highlight = Math.max(0, multiplyDot(normal, halfVector)) ** (20 + 110 * solid.gloss);
+    const highlight = Math.max(0, multiplyDot(normal, halfVector)) ** (20 + 240 * solid.gloss);
     const openness = measureOpenness(solids, point, normal);
     const ambient = openness * (0.65 + 0.35 * normal[1]);
     const bounce = openness * smoothStep(0.4, -0.9, normal[1]) * smoothStep(-0.3, 0.1, point[1]);
@@ -94,7 +95,7 @@ export function createStillLife({ solids, view, light }) {
         diffuse * keyColor[channel] +
         ambient * ambientColor[channel] +
         bounce * bounceColor[channel];
-      return albedo * irradiance + 0.6 * solid.gloss * keyLight * highlight;
+      return albedo * irradiance + 0.45 * solid.gloss * keyLight * highlight;
     });
   };
 }

@@ -6,14 +6,14 @@ import { createRandom, sampleNoise, smoothStep } from './noise';
 
 // A brush paints only where the canvas differs from the reference by more than `tolerance`.
 const BRUSHES = [
-  { radius: 20, tolerance: 0 },
-  { radius: 11, tolerance: 9 },
-  { radius: 6, tolerance: 11 },
-  { radius: 3, tolerance: 15 },
-  { radius: 1.6, tolerance: 24 },
+  { radius: 26, tolerance: 0 },
+  { radius: 14, tolerance: 17 },
+  { radius: 8, tolerance: 23 },
+  { radius: 4.5, tolerance: 27 },
+  { radius: 2.2, tolerance: 36 },
 ];
 const STROKE_LENGTH_IN_RADII = 6;
-const MAX_COLOR_DRIFT = 26;
+const MAX_COLOR_DRIFT = 36;
 const STAMP_SPACING = 0.7;
 
 function getPixelIndex({ width, height }, x, y) {
@@ -98,8 +98,8 @@ function paintLayer(canvas, reference, { radius, tolerance }, strokeAngle) {
       radius,
       strokeAngle + getRandom(-0.4, 0.4),
     );
-    const brightness = getRandom(0.975, 1.025);
-    const mixedColor = color.map((channel) => channel * brightness + getRandom(-3, 3));
+    const brightness = getRandom(0.955, 1.045);
+    const mixedColor = color.map((channel) => channel * brightness + getRandom(-4, 4));
     drawStroke(canvas, points, mixedColor, radius * getRandom(0.7, 1.1), getRandom(0, 1000));
   }
 }
@@ -111,7 +111,7 @@ function shadeRelief(canvas) {
     const [x, y] = [index % canvas.width, Math.floor(index / canvas.width)];
     const slope = canvas.heights[index] - canvas.heights[getPixelIndex(canvas, x - 1, y - 1)];
     const weave = Math.sin(1.7 * x) * Math.sin(1.7 * y) * sampleNoise(x / 9, y / 9);
-    return value + (value + 40) * (0.05 * slope + 0.014 * weave);
+    return value + (value + 40) * (0.065 * slope + 0.014 * weave);
   });
 }
 
@@ -121,7 +121,7 @@ export async function paintStrokes({ width, height, pixels }, strokeAngle) {
   const canvas = { width, height, pixels: Float32Array.from(pixels), heights };
   for (const brush of BRUSHES) {
     const blurredPixels = await sharp(pixels, { raw: { width, height, channels: 3 } })
-      .blur(0.35 * brush.radius)
+      .blur(0.25 * brush.radius)
       .raw()
       .toBuffer();
     paintLayer(canvas, { width, height, pixels: blurredPixels }, brush, strokeAngle);

@@ -50,7 +50,8 @@ export function createWall(firstHex, secondHex) {
 
 export function createTable(firstHex, secondHex) {
   return {
-    getDistance: (x, y, z) => Math.max(y, -0.32 - y, TABLE_FRONT_Z - z),
+    getDistance: (x, y, z) =>
+      Math.max(y, Math.min(Math.max(-0.32 - y, TABLE_FRONT_Z - z), TABLE_FRONT_Z + 0.7 - z)),
     getColor: createMottledColor(firstHex, secondHex, [0.5, 6]),
     gloss: 0.05,
   };
@@ -66,7 +67,7 @@ export function createCloth({ left, right, hex, stripeHex }) {
       const tableDistance = y > 0 && depth > 0 ? getLength(y, depth) : Math.max(y, depth);
       if (tableDistance > 0.5) return tableDistance - 0.4;
       const clothX = getClothX(x, y, z);
-      const foldPhase = 6.5 * clothX + 6 * sampleNoise(1.3 * clothX + 3, 0.5 * (y + z));
+      const foldPhase = 8.5 * clothX + 6 * sampleNoise(1.3 * clothX + 3, 0.5 * (y + z));
       const foldHeight = 0.025 + 0.1 * smoothStep(0.5, -1, y - 0.4 * depth);
       const distance = tableDistance - 0.02 - foldHeight * (1 + Math.sin(foldPhase));
       return 0.6 * Math.max(distance, -tableDistance, left - clothX, clothX - right, z - 0.5);
@@ -94,8 +95,9 @@ export function createJug({ glazeHex, clayHex }) {
       return blendDistances(body, handle, 0.1);
     },
     getColor(x, y) {
-      const glazeEdge = 0.4 + 0.22 * sampleNoise(5 * x, 0);
-      const thinGlaze = 0.5 * smoothStep(2.4, 2.5, y + 0.1 * x) + 0.05 * sampleNoise(4 * x, 2 * y);
+      const glazeEdge = 0.26 + 0.12 * sampleNoise(3 * x, 0);
+      const thinGlaze =
+        0.5 * smoothStep(2.4, 2.5, y + 0.1 * x) + 0.09 * sampleNoise(5 * x, 2 * y) ** 3;
       return y < glazeEdge ? clay : mixVectors(glaze, clay, thinGlaze);
     },
     gloss: 1,

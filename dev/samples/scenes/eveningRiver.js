@@ -20,7 +20,7 @@ const getFoliageGradient = createGradient(['#16201A', '#28341F', '#6E6428']);
 const [SUN_COLOR, HILL_COLOR, HAZE_COLOR] = ['#FFF2C4', '#7A7090', '#B08C70'].map(parseColor);
 
 function getSkyColor(x, y) {
-  const sampleCloud = (cloudY) => sampleFractalNoise(3 * x + 2 * cloudY + 4, 11 * cloudY);
+  const sampleCloud = (cloudY) => sampleFractalNoise(3 * x + 2 * cloudY + 4, 11 * cloudY + 0.5);
   const density = sampleCloud(y);
   const cloudColor = getCloudGradient(0.75 - y + 6 * (sampleCloud(y + 0.02) - density));
   const sky = mixVectors(getSkyGradient(y / HORIZON_Y), cloudColor, smoothStep(0.5, 0.64, density));
@@ -46,6 +46,18 @@ function getPoplarColor(x, y) {
   return null;
 }
 
+/** From 0 to 1. A shadow runs from the poplar's base, away from the sun. */
+function measureShadow(poplar, x, y) {
+  const length = y - poplar.baseY;
+  const axisX = poplar.x + 5 * (poplar.x - SUN.x) * length;
+  const across = smoothStep(
+    1.5 * poplar.width + Math.abs(length),
+    poplar.width / 2,
+    Math.abs(x - axisX),
+  );
+  return across * smoothStep(-0.025, -0.005, length) * smoothStep(0.5 * poplar.height, 0, length);
+}
+
 function getGroundColor(x, y) {
   const nearness = (y - HORIZON_Y) / (1 - HORIZON_Y);
   const grass = sampleFractalNoise((3 * (x - 0.5)) / (nearness + 0.25), 14 * Math.sqrt(nearness));
@@ -56,9 +68,9 @@ function getGroundColor(x, y) {
     const reflection = getSkyColor(x + ripple, HORIZON_Y - 0.05 - 0.36 * nearness + ripple);
     return reflection.map((channel) => channel * (0.95 - 0.3 * nearness));
   }
-  const shadow = smoothStep(0.55, 0.7, x - 0.3 * nearness) * smoothStep(0.1, 0.25, nearness);
+  const shadow = Math.max(...POPLARS.map((poplar) => measureShadow(poplar, x, y)));
   const lightness =
-    (0.15 + grass - 0.4 * nearness - 0.2 * shadow) * smoothStep(-0.2, 0.3, bankDistance);
+    (0.15 + grass - 0.4 * nearness - 0.5 * shadow) * smoothStep(-0.2, 0.3, bankDistance);
   return mixVectors(
     getFieldGradient(1.2 * lightness),
     HAZE_COLOR,

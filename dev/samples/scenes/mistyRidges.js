@@ -21,7 +21,7 @@ function getColor(x, y) {
     const roughness = 0.09 * (sampleFractalNoise(5 * x, 9 * index) - 0.5);
     const depth = y - ridge.y - ridge.slope * Math.abs(x - ridge.x) - roughness;
     if (depth < 0) continue;
-    const rock = sampleFractalNoise(9 * x + 14 * y * Math.sign(ridge.x - x), 7 * y);
+    const rock = sampleFractalNoise(9 * x + 14 * y * Math.tanh(6 * (ridge.x - x)), 7 * y);
     const mist = smoothStep(0, 0.3, depth * 2 * sampleFractalNoise(3 * x, 12 * y));
     const rockColor = ridge.color.map((channel) => channel * (0.55 + 0.9 * rock));
     return mixVectors(rockColor, MIST_COLOR, mist * (index === 0 ? 0.03 : 0.9));

@@ -3,7 +3,7 @@ import { createStillLife } from '../painting/createStillLife';
 import { createPear, createTable, createWall, positionSolid } from '../painting/solids';
 
 const solids = [
-  createWall('#DDD8C4', '#D0D2C2'),
+  createWall('#F4F0E0', '#E8EADC'),
   createTable('#EFE6D2', '#E4D6BC'),
   positionSolid(createPear('#B5B83C', '#8FA435'), [-1.45, 0.58, -0.1], { scale: 0.6, tilt: 0.14 }),
   positionSolid(createPear('#E2B63A', '#CE6A2A'), [-0.2, 0.64, -0.5], { scale: 0.66, tilt: -0.05 }),
@@ -22,7 +22,7 @@ export const threePears = {
       target: [-0.4, 0.8, 0],
       radius: 7,
       hex: '#FFF2D8',
-      intensity: 0.95,
+      intensity: 1.05,
       ambientHex: '#9A9EB0',
       bounceHex: '#A8946C',
     },
