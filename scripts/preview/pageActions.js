@@ -90,8 +90,8 @@ export function denyPermission(page, permissionName) {
 
 /** Drags between two positions `{ x, y }`, which are normalized to 0-1 in the box of `locator`. */
 export async function dragWithin(locator, start, end) {
-  // Hovering waits until the element is scrolled into view and has stopped moving.
-  await locator.hover();
+  // This also waits until the element has stopped moving.
+  await locator.scrollIntoViewIfNeeded();
   const { x, y, width, height } = await locator.boundingBox();
   const { mouse } = locator.page();
   await mouse.move(x + start.x * width, y + start.y * height);

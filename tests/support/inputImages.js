@@ -48,3 +48,8 @@ export function drawLandscape(options) {
     options,
   );
 }
+
+/** Rises steadily in lightness through saturated hues, so that every value band has a color. */
+export function drawSunset(options) {
+  return drawGradient(['#1B1464', '#B5302A', '#F5D33C'], options);
+}
