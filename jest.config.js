@@ -2,13 +2,13 @@
 const TEST_ROOTS = ['src', 'dev', 'scripts', 'plugins', 'tests'];
 const PHONE_SETUP_DIRECTORY = '<rootDir>/tests/support/phone/setup';
 
-// Package name prefixes that publish ES modules, JSX, Flow or TypeScript.
+// Path prefixes of the packages that publish ES modules, JSX, Flow or TypeScript.
 const UNTRANSPILED_PACKAGES = [
   '@?expo',
   '@?react-native',
   '@gorhom',
   '@react-navigation',
-  '@shopify',
+  '@shopify/(?!react-native-skia/lib/commonjs)',
   'culori',
   'standard-navigation',
 ];
@@ -30,7 +30,12 @@ function createPhoneProject(platform) {
     preset: `jest-expo/${platform}`,
     testMatch: matchTests('.phone.test.js'),
     resolver: 'react-native-reanimated/jest/resolver',
-    moduleNameMapper: { '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src' },
+    moduleNameMapper: {
+      // The entry points that Metro picks. Jest's would load a second copy of Reanimated.
+      '^(@gorhom/bottom-sheet|react-native-reanimated)$': '$1/src',
+      // Needs no transform, unlike the ES module build that Skia's jestSetup names.
+      '^@shopify/react-native-skia/lib/module/(.*)': '@shopify/react-native-skia/lib/commonjs/$1',
+    },
     transform: {
       '\\.ttf$': `${PHONE_SETUP_DIRECTORY}/fontTransformer.js`,
     },
@@ -47,6 +52,9 @@ function createPhoneProject(platform) {
 
 module.exports = {
   testTimeout: 120_000,
+  maxWorkers: '100%',
+  // Each test file leaves its CanvasKit heap behind in the worker.
+  workerIdleMemoryLimit: '1500MB',
   projects: [
     {
       ...sharedConfig,

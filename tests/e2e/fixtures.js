@@ -5,7 +5,7 @@ import { openPreview, servePreview } from '../../scripts/preview';
 
 export const test = baseTest.extend({
   previewUrl: [
-    // Playwright requires a destructuring pattern as the first parameter.
+    // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern.
     async ({}, runTests) => {
       const server = await servePreview();
       await runTests(server.url);

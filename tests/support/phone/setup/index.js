@@ -8,6 +8,7 @@ import { installLayout, setWindowSize } from '../native/layout';
 import { installNetwork } from '../native/network';
 import { installReactNativeModules } from '../native/reactNativeModules';
 import { installDisplayP3Surface } from '../native/skiaSurface';
+import { waitForNextFrame } from '../readDrawing';
 import { failOnConsoleOutput } from './failOnConsoleOutput';
 
 installExpoModules();
@@ -27,3 +28,6 @@ beforeEach(() => {
   clearFileSystem();
   setWindowSize();
 });
+
+// Reanimated's pending frame would otherwise run after Jest has torn the globals down.
+afterAll(waitForNextFrame);
