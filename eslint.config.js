@@ -43,6 +43,13 @@ module.exports = defineConfig([
       'no-unused-vars': ['error', { ignoreRestSiblings: true }],
       'prefer-const': 'error',
       curly: ['error', 'multi-line'],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'ImportDeclaration[source.value=/^zod(?!.v3$)/]',
+          message: 'Import zod/v3: every other entry point bundles all of the locales.',
+        },
+      ],
     },
   },
   {

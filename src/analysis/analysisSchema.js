@@ -1,11 +1,11 @@
 // The shape of the result of analyzeImage, for validating a stored analysis.
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { GUIDE_TYPES, HARMONY_TYPES, VALUE_KEYS } from '../constants/identifiers';
 
-const fractionSchema = z.number().check(z.gte(0), z.lte(1));
-const positiveIntegerSchema = z.int().check(z.gte(1));
-const hexSchema = z.string().check(z.regex(/^#[0-9A-F]{6}$/));
+const fractionSchema = z.number().min(0).max(1);
+const positiveIntegerSchema = z.number().int().positive();
+const hexSchema = z.string().regex(/^#[0-9A-F]{6}$/);
 const tripleSchema = z.tuple([z.number(), z.number(), z.number()]);
 const pointSchema = z.object({ x: z.number(), y: z.number() });
 
@@ -31,14 +31,12 @@ const lightnessHistogramSchema = z
     meanRgbs: z.array(tripleSchema),
     boundaries: z.array(z.number()),
   })
-  .check(
-    z.refine(
-      ({ pixelCounts, meanLightnesses, meanRgbs, boundaries }) =>
-        [pixelCounts, meanLightnesses, meanRgbs].every(
-          (column) => column.length === boundaries.length + 1,
-        ),
-      'Each histogram column must have boundaries.length + 1 entries',
-    ),
+  .refine(
+    ({ pixelCounts, meanLightnesses, meanRgbs, boundaries }) =>
+      [pixelCounts, meanLightnesses, meanRgbs].every(
+        (column) => column.length === boundaries.length + 1,
+      ),
+    'Each histogram column must have boundaries.length + 1 entries',
   );
 
 const compositionMatchSchema = z.object({
@@ -61,9 +59,9 @@ const contrastRegionSchema = z.object({
 });
 
 export const analysisSchema = z.object({
-  version: z.int(),
+  version: z.number().int(),
   meanRgb: tripleSchema,
-  palette: z.array(paletteColorSchema).check(z.minLength(1)),
+  palette: z.array(paletteColorSchema).min(1),
   harmonyType: z.enum(HARMONY_TYPES),
   harmonyFit: fractionSchema,
   harmonyAngles: z.array(z.number()),

@@ -1,8 +1,8 @@
 // Edits a study's name.
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useController, useForm } from 'react-hook-form';
 import { StyleSheet, TextInput, View } from 'react-native';
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 import { MAX_NAME_LENGTH } from '../constants/limits';
 import { colors, radii, spacing, textStyles } from '../constants/theme';
 import { getErrorMessage } from '../content/errorMessages';
@@ -15,7 +15,7 @@ import { ButtonRow } from './ButtonRow';
 import { Dialog } from './Dialog';
 import { ErrorNotice } from './ErrorNotice';
 
-const resolver = zodResolver(z.object({ name: studyNameSchema }));
+const resolver = standardSchemaResolver(z.object({ name: studyNameSchema }));
 
 /** @param study needs `id` and `name` */
 export function RenameDialog({ study, onClose }) {

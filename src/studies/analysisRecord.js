@@ -1,6 +1,4 @@
 // Reads and writes a study's analysis.json and its three map files.
-import * as z from 'zod/mini';
-
 import { analysisSchema } from '../analysis/analysisSchema';
 import { ANALYSIS_VERSION } from '../analysis/analyzeImage';
 import { selectStrongGuides } from '../analysis/composition/selectStrongGuides';
@@ -23,7 +21,7 @@ const hasMaps = (files, location) =>
   MAP_KINDS.every((kind) => files.exists(getMapUri(files, location, kind)));
 
 // Parsing keeps the result of `analyzeImage` and drops what only the record has.
-const analysisRecordSchema = z.pipe(z.looseObject(analysisMetadataSchema.shape), analysisSchema);
+const analysisRecordSchema = analysisMetadataSchema.passthrough().pipe(analysisSchema);
 
 /** Returns `{ value, temperature, saturation }`. */
 export function getMapDisplayUris(files, location) {

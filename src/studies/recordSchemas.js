@@ -1,5 +1,5 @@
 // The shapes of the stored JSON records. docs/storage.md describes each field.
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import {
   GUIDE_TYPES,
@@ -12,16 +12,16 @@ import { MAX_VALUE_STEPS, MIN_VALUE_STEPS } from '../constants/limits';
 
 export const FORMAT_VERSION = 1;
 
-const dateTime = z.iso.datetime();
-const pixelCount = z.int().check(z.positive());
+const dateTime = z.string().datetime();
+const pixelCount = z.number().int().positive();
 // Relative to the document directory, and unable to leave it.
-const relativePath = z.string().check(z.regex(/^([\w-]+\/)+\w+\.\w+$/));
+const relativePath = z.string().regex(/^([\w-]+\/)+\w+\.\w+$/);
 
 const isAscending = (values) => values.every((value, i) => i === 0 || value >= values[i - 1]);
-const thresholds = z.array(z.number().check(z.gte(0), z.lte(100))).check(z.refine(isAscending));
+const thresholds = z.array(z.number().min(0).max(100)).refine(isAscending);
 
 const summarySchema = z.object({
-  analysisVersion: z.int(),
+  analysisVersion: z.number().int(),
   palette: z.array(z.object({ hex: z.string(), weight: z.number(), pigmentId: z.string() })),
   harmonyType: z.enum(HARMONY_TYPES),
   valueKey: z.enum(VALUE_KEYS),
@@ -32,7 +32,7 @@ const summarySchema = z.object({
 export const studySchema = z
   .object({
     id: z.string(),
-    name: z.string().check(z.minLength(1)),
+    name: z.string().min(1),
     createdAt: dateTime,
     updatedAt: dateTime,
     imagePath: relativePath,
@@ -44,7 +44,7 @@ export const studySchema = z
     customThresholds: z.record(z.string(), thresholds),
     summary: z.nullable(summarySchema),
   })
-  .check(z.refine((study) => study.status !== 'ready' || study.summary !== null));
+  .refine((study) => study.status !== 'ready' || study.summary !== null);
 
 /** The fields that the Analysis record adds to the result of `analyzeImage`. */
 export const analysisMetadataSchema = z.object({
@@ -63,7 +63,7 @@ export const entitlementSchema = z.object({
 
 export const prefsSchema = z.object({
   lastMode: z.enum(MODES),
-  valueSteps: z.int().check(z.gte(MIN_VALUE_STEPS), z.lte(MAX_VALUE_STEPS)),
+  valueSteps: z.number().int().min(MIN_VALUE_STEPS).max(MAX_VALUE_STEPS),
   tinted: z.boolean(),
   thresholdMethod: z.enum(THRESHOLD_METHODS),
 });

@@ -1,6 +1,6 @@
 // The rules for a study's name, shared by the form and the store.
 import { format } from 'date-fns/format';
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { MAX_NAME_LENGTH } from '../constants/limits';
 
@@ -16,14 +16,14 @@ export function countCharacters(text) {
   return [...text.replace(FLAG, '#').replace(CLUSTER_CONTINUATION, '')].length;
 }
 
-export const studyNameSchema = z.string().check(
-  z.trim(),
-  z.refine((name) => countCharacters(name) > 0, 'Enter a name.'),
-  z.refine(
+export const studyNameSchema = z
+  .string()
+  .trim()
+  .refine((name) => countCharacters(name) > 0, 'Enter a name.')
+  .refine(
     (name) => countCharacters(name) <= MAX_NAME_LENGTH,
     `Use ${MAX_NAME_LENGTH} characters or fewer.`,
-  ),
-);
+  );
 
 export function createDefaultName(date) {
   return `Study ${format(date, 'MMM d, yyyy')}`;
