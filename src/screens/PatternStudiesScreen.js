@@ -25,7 +25,7 @@ export default function PatternStudiesScreen({ navigation, route }) {
       <ScreenHeader title={getEntryLabel(topic, entryId)} />
       {studies.length > 0 ? (
         <>
-          <AppText variant="note" isSecondary style={styles.count}>
+          <AppText variant="note" isSecondary isCompact style={styles.count}>
             {formatStudyCount(studies.length)}
           </AppText>
           <StudyGrid studies={studies} onPressStudy={openStudy} />

@@ -1,5 +1,5 @@
 // The crop frame's hit testing, dragging and rotation.
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { dragFrame, findHandle, fitAspectRatio, rotateRect, WHOLE_RECT } from './cropGeometry';
 
 const PICTURE = { x: 20, y: 50, width: 400, height: 200 };

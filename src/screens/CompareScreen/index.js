@@ -1,11 +1,11 @@
 // Two studies in one mode, with their differences, palettes and harmonies.
 import { useSelector } from '@legendapp/state/react';
 import { useState } from 'react';
+import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { LoadingMessage } from '../../components/LoadingMessage';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
-import { Button } from '../../components/Button';
 import { StatusMessage } from '../../components/StatusMessage';
 import { getErrorMessage } from '../../content/errorMessages';
 import { useOpenedStudy } from '../../hooks/useOpenedStudy';

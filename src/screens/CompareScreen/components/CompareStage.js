@@ -46,6 +46,7 @@ export function CompareStage({ sides, isWipe, onReplaceStudy }) {
             <SideBadge index={index} />
             <AppText
               variant="label"
+              isCompact
               color={colors.inverseText}
               numberOfLines={1}
               style={styles.name}

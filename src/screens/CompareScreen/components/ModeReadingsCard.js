@@ -6,6 +6,7 @@ import { ThresholdMethodSelector } from '../../../components/ThresholdMethodSele
 import { ToggleChip } from '../../../components/ToggleChip';
 import { ValueStepSelector } from '../../../components/ValueStepSelector';
 import { spacing } from '../../../constants/theme';
+import { useHasLargeText } from '../../../hooks/useHasLargeText';
 import { useIsPremium } from '../../../hooks/useIsPremium';
 import { requiresPremium } from '../../../studies/tierRules';
 import { MODE_READINGS } from './modeReadings';
@@ -19,6 +20,7 @@ export function ModeReadingsCard({
   onChangeSameThresholds,
 }) {
   const isPremium = useIsPremium();
+  const hasLargeText = useHasLargeText();
   const Reading = MODE_READINGS[mode];
   if (!Reading) return null;
 
@@ -36,7 +38,7 @@ export function ModeReadingsCard({
             valueSteps={valueSteps}
             onChange={(value) => onChangeViewSettings({ valueSteps: value })}
           />
-          <View style={styles.methodRow}>
+          <View style={[styles.methods, !hasLargeText && styles.methodRow]}>
             <ThresholdMethodSelector
               thresholdMethod={thresholdMethod}
               onChange={(value) => onChangeViewSettings({ thresholdMethod: value })}
@@ -56,10 +58,6 @@ export function ModeReadingsCard({
 }
 
 const styles = StyleSheet.create({
-  methodRow: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    gap: spacing.sm,
-  },
+  methods: { gap: spacing.sm },
+  methodRow: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
 });

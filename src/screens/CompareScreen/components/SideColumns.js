@@ -1,14 +1,13 @@
 // The same reading of both studies, each under its name: in two columns, or stacked for large text.
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { colors, spacing } from '../../../constants/theme';
+import { useHasLargeText } from '../../../hooks/useHasLargeText';
 import { SideBadge } from './SideBadge';
-
-const MAX_TWO_COLUMN_FONT_SCALE = 1.3;
 
 /** @param Reading a component that receives one `side` */
 export function SideColumns({ sides, Reading }) {
-  const isStacked = useWindowDimensions().fontScale > MAX_TWO_COLUMN_FONT_SCALE;
+  const isStacked = useHasLargeText();
   return (
     <View style={[styles.columns, !isStacked && styles.row]}>
       {!isStacked && <View style={styles.divider} />}

@@ -6,9 +6,11 @@ import { Icon } from '../../../components/Icon';
 import { IllustrationThumbnail } from '../../../components/IllustrationThumbnail';
 import { Touchable } from '../../../components/Touchable';
 import { colors, spacing } from '../../../constants/theme';
+import { useHasLargeText } from '../../../hooks/useHasLargeText';
 import { Lesson } from './Lesson';
 
 export function LessonCard({ entry, isOpen, onToggle, onOpenLayout }) {
+  const hasLargeText = useHasLargeText();
   return (
     <Card
       testID={`lesson-${entry.id}`}
@@ -22,7 +24,7 @@ export function LessonCard({ entry, isOpen, onToggle, onOpenLayout }) {
         onPress={onToggle}
         style={styles.row}
       >
-        <IllustrationThumbnail entryId={entry.id} style={styles.thumbnail} />
+        {!hasLargeText && <IllustrationThumbnail entryId={entry.id} style={styles.thumbnail} />}
         <View style={styles.texts}>
           <AppText variant="cardTitle">{entry.title}</AppText>
           <AppText variant="note" isSecondary>

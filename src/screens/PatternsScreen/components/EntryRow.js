@@ -5,12 +5,14 @@ import { Icon } from '../../../components/Icon';
 import { MeterBar } from '../../../components/MeterBar';
 import { Touchable } from '../../../components/Touchable';
 import { colors, spacing } from '../../../constants/theme';
+import { useHasLargeText } from '../../../hooks/useHasLargeText';
 import { EntrySymbol } from './EntrySymbol';
 
 export function EntryRow({ topic, entry: { id, label, studies, fraction, touchableProps } }) {
+  const hasLargeText = useHasLargeText();
   return (
     <Touchable {...touchableProps} style={styles.row}>
-      <EntrySymbol topic={topic} entryId={id} />
+      {!hasLargeText && <EntrySymbol topic={topic} entryId={id} newestStudy={studies[0]} />}
       <View style={styles.chart}>
         <View style={styles.labels}>
           <AppText variant="rowTitle" style={styles.label}>
@@ -20,7 +22,7 @@ export function EntryRow({ topic, entry: { id, label, studies, fraction, touchab
         </View>
         <MeterBar fraction={fraction} style={styles.bar} />
       </View>
-      <Icon name="chevron-forward" size={16} color={colors.secondaryText} />
+      {!hasLargeText && <Icon name="chevron-forward" size={16} color={colors.secondaryText} />}
     </Touchable>
   );
 }

@@ -1,20 +1,13 @@
-// The small picture that stands for a chart entry: a swatch, a hue pattern or a guide's scene.
+// The small picture that stands for a chart entry: a map, a swatch, a hue pattern or a scene.
 import { StyleSheet, View } from 'react-native';
 import { HUE_OFFSETS } from '../../../analysis/harmony/analyzeHarmony';
 import { getPigment } from '../../../color/pigments';
 import { IllustrationThumbnail } from '../../../components/IllustrationThumbnail';
-import { ProportionBar } from '../../../components/ProportionBar';
 import { colors, radii } from '../../../constants/theme';
+import { StudyMap } from './StudyMap';
 
 const SYMBOL_SIZE = 40;
 const DOT_SIZE = 7;
-
-const TEMPERATURE_HEXES = {
-  warm: [colors.warm],
-  neutral: [colors.chartNeutral],
-  cool: [colors.cool],
-  mixed: [colors.warm, colors.chartNeutral, colors.cool],
-};
 
 function HuePattern({ harmonyType }) {
   return (
@@ -30,17 +23,16 @@ function HuePattern({ harmonyType }) {
   );
 }
 
-export function EntrySymbol({ topic, entryId }) {
+export function EntrySymbol({ topic, entryId, newestStudy }) {
   if (topic === 'harmony') return <HuePattern harmonyType={entryId} />;
   if (topic === 'guide') {
     return <IllustrationThumbnail entryId={entryId} style={[styles.tile, styles.scene]} />;
   }
-  const hexes = topic === 'pigment' ? [getPigment(entryId).hex] : TEMPERATURE_HEXES[entryId];
+  if (topic === 'temperature') {
+    return <StudyMap study={newestStudy} kind="temperature" style={styles.tile} />;
+  }
   return (
-    <ProportionBar
-      segments={hexes.map((hex) => ({ hex, weight: 1 }))}
-      style={[styles.tile, styles.swatch]}
-    />
+    <View style={[styles.tile, styles.swatch, { backgroundColor: getPigment(entryId).hex }]} />
   );
 }
 

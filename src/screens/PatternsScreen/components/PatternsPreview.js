@@ -16,7 +16,7 @@ export function PatternsPreview({ studyCount, areGuidesLocked }) {
     <StatusMessage
       icon="stats-chart-outline"
       title={`${missingCount} ${missingCount === 1 ? 'study' : 'studies'} to go`}
-      detail={`Once you have ${MIN_PATTERN_STUDY_COUNT} studies, this page shows what keeps coming back in them.`}
+      detail={`Once you have ${MIN_PATTERN_STUDY_COUNT} studies, you will see what they have in common.`}
     >
       <Card style={styles.card}>
         {Object.entries(PATTERN_TOPICS).map(([topic, { title, icon, preview }]) => (

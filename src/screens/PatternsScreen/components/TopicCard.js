@@ -9,6 +9,7 @@ import {
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { spacing } from '../../../constants/theme';
+import { useHasLargeText } from '../../../hooks/useHasLargeText';
 import { PATTERN_TOPICS } from '../constants';
 import { EntryRow } from './EntryRow';
 import { TemperatureBalance } from './TemperatureBalance';
@@ -16,6 +17,7 @@ import { ValueKeyChart } from './ValueKeyChart';
 
 export function TopicCard({ topic, patterns }) {
   const navigation = useNavigation();
+  const hasLargeText = useHasLargeText();
   const entries = patterns.entriesByTopic[topic].map(({ id, studies }) => {
     const label = getEntryLabel(topic, id);
     return {
@@ -39,7 +41,7 @@ export function TopicCard({ topic, patterns }) {
       {topic === 'temperature' && (
         <TemperatureBalance fractions={patterns.meanTemperatureFractions} />
       )}
-      {topic === 'valueKey' ? (
+      {topic === 'valueKey' && !hasLargeText ? (
         <ValueKeyChart entries={entries} />
       ) : (
         <View style={styles.rows}>

@@ -1,8 +1,9 @@
 // Three columns, dark to light, as tall as their number of studies, with the newest ones beneath.
-import { Image, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Touchable } from '../../../components/Touchable';
-import { colors, spacing } from '../../../constants/theme';
+import { spacing } from '../../../constants/theme';
+import { StudyMap } from './StudyMap';
 
 const KEY_GRAYS = { low: '#2A2C30', middle: '#85888E', high: '#DDDFE3' };
 const MAX_COLUMN_HEIGHT = 104;
@@ -26,11 +27,7 @@ export function ValueKeyChart({ entries }) {
             </AppText>
             <View style={styles.thumbnails}>
               {studies.slice(0, MAX_THUMBNAIL_COUNT).map((study) => (
-                <Image
-                  key={study.id}
-                  source={{ uri: study.thumbnailUri }}
-                  style={styles.thumbnail}
-                />
+                <StudyMap key={study.id} study={study} kind="value" style={styles.thumbnail} />
               ))}
             </View>
           </Touchable>
@@ -45,5 +42,5 @@ const styles = StyleSheet.create({
   entry: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', gap: 6 },
   column: { width: '100%', borderRadius: spacing.sm },
   thumbnails: { height: 26, flexDirection: 'row', gap: 2 },
-  thumbnail: { width: 26, height: 26, borderRadius: 6, backgroundColor: colors.border },
+  thumbnail: { width: 26, height: 26, borderRadius: 6 },
 });

@@ -1,0 +1,27 @@
+// A decorative, icon-sized preview of one of a study's stored maps.
+import { useEffect, useState } from 'react';
+import { Image, StyleSheet, View } from 'react-native';
+import { colors } from '../../../constants/theme';
+import { useStore } from '../../../hooks/useStore';
+
+/** @param kind 'value' or 'temperature'; a study that has lost its maps shows its thumbnail */
+export function StudyMap({ study: { id, thumbnailUri }, kind, style }) {
+  const store = useStore();
+  const [uri, setUri] = useState(null);
+
+  useEffect(() => {
+    let isCurrent = true;
+    store.getMapUris(id).then((mapUris) => isCurrent && setUri(mapUris?.[kind] ?? thumbnailUri));
+    return () => {
+      isCurrent = false;
+    };
+  }, [store, id, kind, thumbnailUri]);
+
+  return (
+    <View aria-hidden style={[styles.frame, style]}>
+      {uri && <Image source={{ uri }} fadeDuration={0} style={StyleSheet.absoluteFill} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ frame: { overflow: 'hidden', backgroundColor: colors.border } });
