@@ -19,8 +19,13 @@ async function sumKilobytes(outputDirectory, relativePaths) {
   return Math.round(fileStats.reduce((sum, { size }) => sum + size, 0) / 1000);
 }
 
+/** A JavaScript bundle has an index map, with one section per module. */
+function listSources(sourceMap) {
+  return sourceMap.sources ?? sourceMap.sections.flatMap(({ map }) => listSources(map));
+}
+
 async function checkBundle(outputDirectory, { bundle, assets }) {
-  const { sources } = await readJson(path.join(outputDirectory, `${bundle}.map`));
+  const sources = listSources(await readJson(path.join(outputDirectory, `${bundle}.map`)));
   // Guards the next assertion against a change in how source maps spell their paths.
   assert.ok(sources.includes('/src/App.js'), `The source map of ${bundle} lacks /src/App.js`);
   const developmentSources = sources.filter((source) => DEVELOPMENT_SOURCE_PATTERN.test(source));

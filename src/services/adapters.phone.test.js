@@ -1,7 +1,7 @@
 // The phone adapters, over each library's JavaScript and mocks of its native module.
 import { render, screen } from '@testing-library/react-native';
 import * as ScreenOrientation from 'expo-screen-orientation';
-import { Dimensions, Platform, Text } from 'react-native';
+import { Dimensions, Image, Platform, Text } from 'react-native';
 import sharp from 'sharp';
 
 import { createFlatImage, measureColorDifference } from '../../tests/support/flatImages';
@@ -194,15 +194,20 @@ describe('ZoomViewer', () => {
     <ZoomViewer uri="file:///view.jpg" onClose={() => {}} HeaderComponent={CloseHeader} />
   );
 
-  test('uses react-native-image-viewing in the window that it was imported for', async () => {
+  beforeEach(() => {
     setWindowSize(screenSizeAtImport);
+    jest
+      .spyOn(Image, 'getSizeWithHeaders')
+      .mockImplementation((uri, headers, onSize) => onSize(160, 120));
+  });
+
+  test('uses react-native-image-viewing in the window that it was imported for', async () => {
     await render(viewer);
     expect(screen.getByText('Close')).toBeOnTheScreen();
     expect(screen.queryByTestId('zoom-image')).toBeNull();
   });
 
   test('switches to the resizable viewer when a tablet rotates', async () => {
-    setWindowSize(screenSizeAtImport);
     await render(viewer);
     setWindowSize({ width: 1180, height: 820 });
     expect(await screen.findByTestId('zoom-image')).toHaveProp('source', {
