@@ -1,6 +1,7 @@
 // Puts the geometry of a composition match into one sentence for the painter.
+import { findMinimumBy } from '../arithmetic';
 import { describePosition } from '../describePosition';
-import { computeMean, findMaximum } from './math';
+import { computeMean } from './math';
 
 const getSideName = (x) => (x < 0.5 ? 'left' : 'right');
 const isVertical = ([start, end]) => Math.abs(start.x - end.x) < Math.abs(start.y - end.y);
@@ -28,10 +29,10 @@ function describeSymmetry({ lines: [axis] }) {
 }
 
 function describeCurve({ lines: [path] }) {
-  const sides = path.map(({ x, y }) => {
-    const [start, end] = [path[0], path[path.length - 1]];
-    return (end.x - start.x) * (y - start.y) - (end.y - start.y) * (x - start.x);
-  });
+  const [start, end] = [path[0], path[path.length - 1]];
+  const sides = path.map(
+    ({ x, y }) => (end.x - start.x) * (y - start.y) - (end.y - start.y) * (x - start.x),
+  );
   const bulges = [Math.max(...sides), -Math.min(...sides)];
   const isWinding = Math.min(...bulges) > 0.15 * Math.max(...bulges);
   const position = describePosition(getCentroid(path));
@@ -41,15 +42,14 @@ function describeCurve({ lines: [path] }) {
 }
 
 function describeDiagonal({ lines: [line] }) {
-  const top = findMaximum(line, ({ y }) => -y);
+  const top = findMinimumBy(line, ({ y }) => y);
   return top.x > getCentroid(line).x
     ? 'A strong slant rises from the lower left to the upper right.'
     : 'A strong slant falls from the upper left to the lower right.';
 }
 
-function describeLShape({ lines: [[tip, corner]] }) {
-  const level = corner.y > tip.y ? 'below' : 'above';
-  return `An upright mass on the ${getSideName(corner.x)} meets a level one ${level}, around an open space.`;
+function describeLShape({ lines: [[, corner]] }) {
+  return `An upright mass on the ${getSideName(corner.x)} meets a level one, around an open space.`;
 }
 
 const DESCRIBERS = {

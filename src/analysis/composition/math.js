@@ -1,4 +1,5 @@
 // Scalar and list helpers that the features and the detectors share.
+import { calculateMeanAndDeviation, findMaximumBy, roundToDecimals } from '../arithmetic';
 
 export function clampValue(value, minimum, maximum) {
   if (value < minimum) return minimum;
@@ -15,35 +16,18 @@ export function computeGaussian(offset, deviation) {
   return Math.exp((-offset * offset) / (2 * deviation * deviation));
 }
 
-/** Maps a non-negative `value` into 0-1, with 0.5 at `midpoint`. */
-export function saturateValue(value, midpoint) {
-  return value > 0 ? value / (value + midpoint) : 0;
+/** Returns ln(`numerator` / `denominator`), with `offset` added to both to steady small values. */
+export function computeLogRatio(numerator, denominator, offset) {
+  return Math.log((numerator + offset) / (denominator + offset));
 }
 
 export function computeMean(values) {
-  const count = values.length;
-  let sum = 0;
-  for (let i = 0; i < count; i++) sum += values[i];
-  return sum / count;
-}
-
-/** Returns the first item with the greatest `getValue(item)`, or undefined for an empty list. */
-export function findMaximum(items, getValue) {
-  let bestItem;
-  let bestValue = -Infinity;
-  for (let i = 0; i < items.length; i++) {
-    const value = getValue(items[i]);
-    if (value > bestValue) {
-      bestItem = items[i];
-      bestValue = value;
-    }
-  }
-  return bestItem;
+  return calculateMeanAndDeviation(values).mean;
 }
 
 /** Rounds to the three decimals that the analysis record stores. */
 export function roundFraction(value) {
-  return Math.round(value * 1000) / 1000;
+  return roundToDecimals(value, 3);
 }
 
 /**
@@ -51,7 +35,7 @@ export function roundFraction(value) {
  * named parameter at a time by each of `stepSizes` in turn. Returns `{ parameters, value }`.
  */
 export function maximizeParameters(getValue, starts, stepSizes) {
-  const parameters = { ...findMaximum(starts, getValue) };
+  const parameters = { ...findMaximumBy(starts, getValue) };
   const names = Object.keys(parameters);
   let value = getValue(parameters);
   for (const stepSize of stepSizes) {

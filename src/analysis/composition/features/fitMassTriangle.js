@@ -1,0 +1,104 @@
+// Fits an upright triangle to the figure: the area that has detail and differs from the margins.
+import { calculateMeanAndDeviation } from '../../arithmetic';
+import { computeMean, listCombinations, maximizeParameters } from '../math';
+
+const STARTS = listCombinations({
+  apexX: [0.35, 0.5, 0.65],
+  top: [0.1, 0.35],
+  halfWidth: [0.2, 0.34],
+  bottom: [0.7, 0.98],
+}).map(({ apexX, top, halfWidth, bottom }) => ({
+  apexX,
+  top,
+  left: apexX - halfWidth,
+  right: apexX + halfWidth,
+  bottom,
+}));
+// Removing part of each row's mean keeps a level band, such as a field, from counting as a figure.
+const ROW_MEAN_FRACTION = 0.6;
+const OUTSIDE_MARGIN = 0.05;
+// The contrast loses these fractions per squared unit that the apex is off the center of the
+// image, and off the center of the base.
+const OFF_CENTER_PENALTY = 5;
+const SKEW_PENALTY = 2;
+
+function compressMap(map) {
+  const mean = computeMean(map) + 1e-3;
+  return map.map((value) => value / (value + mean));
+}
+
+function computeFigureMap({ marginContrast, detail, coarse: { width } }) {
+  const compressedDetail = compressMap(detail);
+  const figure = compressMap(marginContrast).map((value, i) => value + compressedDetail[i]);
+  for (let start = 0; start < figure.length; start += width) {
+    const rowMean = computeMean(figure.subarray(start, start + width));
+    for (let i = start; i < start + width; i++) figure[i] -= ROW_MEAN_FRACTION * rowMean;
+  }
+  return figure;
+}
+
+/** Returns `sumRow(y, x)`: the integral of row `y` of `map` from 0 to `x`, with `x` in 0-1. */
+function createRowIntegrator(map, { width, height }) {
+  const sums = new Float32Array(map.length);
+  for (let y = 0; y < height; y++) {
+    for (let i = y * width + 1; i < (y + 1) * width; i++) sums[i] = sums[i - 1] + map[i - 1];
+  }
+  return (y, x) => {
+    const position = x * (width - 1e-6);
+    const column = position | 0;
+    const i = y * width + column;
+    return (sums[i] + (position - column) * map[i]) / width;
+  };
+}
+
+/** Returns how far the figure inside the triangle exceeds that on the busier of its two flanks. */
+function measureContrast(sumRow, height, { apexX, top, left, right, bottom }) {
+  const isInImage = top >= 0 && bottom <= 1 && left >= 0 && right <= 1;
+  const isLarge = bottom - top >= 0.25 && right - left >= 0.3 && bottom >= 0.55;
+  if (!isInImage || !isLarge || apexX < left || apexX > right) return -Infinity;
+
+  const outerLeft = Math.max(0, left - OUTSIDE_MARGIN);
+  const outerRight = Math.min(1, right + OUTSIDE_MARGIN);
+  let insideSum = 0;
+  let leftSum = 0;
+  let rightSum = 0;
+  let rowCount = 0;
+  let fractionSum = 0;
+  for (let y = Math.round(top * height), end = Math.round(bottom * height); y < end; y++) {
+    const fraction = ((y + 0.5) / height - top) / (bottom - top);
+    const atLeftSide = sumRow(y, apexX + (left - apexX) * fraction);
+    const atRightSide = sumRow(y, apexX + (right - apexX) * fraction);
+    insideSum += atRightSide - atLeftSide;
+    leftSum += atLeftSide - sumRow(y, outerLeft);
+    rightSum += sumRow(y, outerRight) - atRightSide;
+    rowCount++;
+    fractionSum += fraction;
+  }
+  const insideArea = (right - left) * fractionSum;
+  const leftArea = (apexX - outerLeft) * rowCount - (apexX - left) * fractionSum + 1e-6;
+  const rightArea = (outerRight - apexX) * rowCount - (right - apexX) * fractionSum + 1e-6;
+  const contrast = insideSum / insideArea - Math.max(leftSum / leftArea, rightSum / rightArea);
+  const penalty =
+    OFF_CENTER_PENALTY * (apexX - 0.5) ** 2 + SKEW_PENALTY * (apexX - (left + right) / 2) ** 2;
+  return contrast * Math.sqrt(insideArea / height) * Math.max(0, 1 - penalty);
+}
+
+/** Returns `{ contrast, vertices }`, with the apex first and coordinates in 0-1. */
+export function fitMassTriangle(features) {
+  const figure = computeFigureMap(features);
+  const sumRow = createRowIntegrator(figure, features.coarse);
+  const { parameters, value } = maximizeParameters(
+    (triangle) => measureContrast(sumRow, features.coarse.height, triangle),
+    STARTS,
+    [0.08, 0.03],
+  );
+  const { apexX, top, left, right, bottom } = parameters;
+  return {
+    contrast: value / (calculateMeanAndDeviation(figure).deviation + 1e-3),
+    vertices: [
+      { x: apexX, y: top },
+      { x: left, y: bottom },
+      { x: right, y: bottom },
+    ],
+  };
+}

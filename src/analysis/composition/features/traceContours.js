@@ -1,0 +1,98 @@
+// Follows smooth contours through the edge field, bridging short gaps.
+
+// In pixels. One trace starts from the strongest edge in each cell of this size.
+const SEED_CELL_SIZE = 4;
+const MIN_SEED_WEIGHT = 0.2;
+const STEP_LENGTH = 2;
+const MAX_STEP_COUNT = 50;
+// Each step costs this much edge weight. A trace stops once it is MAX_DEFICIT below its best.
+const STEP_PENALTY = 0.18;
+const MAX_DEFICIT = 0.7;
+// The sine of the sharpest turn that one step may take.
+const MAX_TURN = 0.48;
+const STEERING_GAIN = 0.7;
+// In radians. A trace that has turned this far is going around a closed shape.
+const MAX_TOTAL_TURN = 4;
+
+function selectSeeds({ width, height, weight }, ridgePixels) {
+  const cellsPerRow = width / SEED_CELL_SIZE;
+  const seeds = new Int32Array(cellsPerRow * (height / SEED_CELL_SIZE));
+  for (const i of ridgePixels) {
+    const cell =
+      Math.floor(i / width / SEED_CELL_SIZE) * cellsPerRow +
+      Math.floor((i % width) / SEED_CELL_SIZE);
+    if (seeds[cell] === 0 || weight[i] > weight[seeds[cell]]) seeds[cell] = i;
+  }
+  return Array.from(seeds).filter((i) => i > 0 && weight[i] > MIN_SEED_WEIGHT);
+}
+
+/** Traces from the pixel `seed` along its edge (`sign` 1) or against it (`sign` -1). */
+function traceFromSeed(edges, seed, sign) {
+  const { width, height, weight, magnitude, directionX, directionY } = edges;
+  const points = [];
+  let x = (seed % width) + 0.5;
+  let y = Math.floor(seed / width) + 0.5;
+  let headingX = sign * directionX[seed];
+  let headingY = sign * directionY[seed];
+  let total = 0;
+  let bestTotal = 0;
+  let bestCount = 0;
+  let heading = 0;
+  while (points.length < MAX_STEP_COUNT && total > bestTotal - MAX_DEFICIT) {
+    x += STEP_LENGTH * headingX;
+    y += STEP_LENGTH * headingY;
+    if (x < 2 || y < 2 || x > width - 2 || y > height - 2) break;
+
+    // Average three pixels across the path, each by how well it continues the heading.
+    let support = 0;
+    let pullSum = 1e-3;
+    let shift = 0;
+    let turn = 0;
+    for (let offset = -1; offset <= 1; offset++) {
+      const i = ((y + offset * headingX) | 0) * width + ((x - offset * headingY) | 0);
+      const sine = headingX * directionY[i] - headingY * directionX[i];
+      const value = weight[i] * (1 - (sine * sine) / (MAX_TURN * MAX_TURN));
+      if (value <= 0) continue;
+      const pull = value * magnitude[i];
+      if (value > support) support = value;
+      pullSum += pull;
+      shift += pull * offset;
+      turn += headingX * directionX[i] + headingY * directionY[i] > 0 ? pull * sine : -pull * sine;
+    }
+    x -= (headingY * shift) / pullSum;
+    y += (headingX * shift) / pullSum;
+    turn *= STEERING_GAIN / pullSum;
+    const cosine = Math.sqrt(1 - turn * turn);
+    const turnedX = headingX * cosine - headingY * turn;
+    headingY = headingY * cosine + headingX * turn;
+    headingX = turnedX;
+    heading += turn;
+    if (heading > MAX_TOTAL_TURN || heading < -MAX_TOTAL_TURN) break;
+
+    points.push({ x, y, heading, support });
+    total += support - STEP_PENALTY;
+    if (total > bestTotal) {
+      bestTotal = total;
+      bestCount = points.length;
+    }
+  }
+  return points.slice(0, bestCount);
+}
+
+/**
+ * Returns contours as lists of `{ x, y, heading, support }`, `STEP_LENGTH` pixels apart.
+ * `heading` is in radians from the direction at the seed, and `support` is the edge weight.
+ */
+export function traceContours(edges, ridgePixels) {
+  const { width, weight } = edges;
+  return selectSeeds(edges, ridgePixels).map((seed) => [
+    ...traceFromSeed(edges, seed, -1).reverse(),
+    {
+      x: (seed % width) + 0.5,
+      y: Math.floor(seed / width) + 0.5,
+      heading: 0,
+      support: weight[seed],
+    },
+    ...traceFromSeed(edges, seed, 1),
+  ]);
+}

@@ -1,0 +1,68 @@
+// Framing: darker or warmer shapes on both sides and above surround an opening, or the reverse.
+import { createMeanReader } from '../features/maps';
+import { createRectangle } from '../geometry';
+import { computeLogRatio, listCombinations, maximizeParameters } from '../math';
+
+const STARTS = listCombinations({
+  left: [0.12, 0.25, 0.38],
+  right: [0.62, 0.75, 0.88],
+  top: [0.1, 0.28],
+  bottom: [0.7, 0.9],
+});
+// Distance is light and blue, so the search runs on L* minus this much of b*.
+const YELLOWNESS_WEIGHT = 0.7;
+const FRAME_THICKNESS = 0.2;
+const MIN_MARGIN = 0.04;
+// Many frames, such as a pair of trees, are open above and below.
+const TOP_WEIGHT = 0.35;
+const BOTTOM_WEIGHT = 0.15;
+
+/** Returns how far the mean of `read` in the opening exceeds that of each side of the frame. */
+function measureSteps(read, { left, top, right, bottom }) {
+  const inside = read(left, top, right, bottom);
+  return {
+    left: inside - read(left - FRAME_THICKNESS, top, left, bottom),
+    right: inside - read(right, top, right + FRAME_THICKNESS, bottom),
+    top: inside - read(left, top - FRAME_THICKNESS, right, top),
+    bottom: inside - read(left, bottom, right, bottom + FRAME_THICKNESS),
+  };
+}
+
+function rateOpening(readDepth, sign, opening) {
+  const { left, top, right, bottom } = opening;
+  const margin = Math.min(left, top, 1 - right, 1 - bottom);
+  if (margin < MIN_MARGIN || right - left < 0.2 || bottom - top < 0.3) return -Infinity;
+  const steps = measureSteps(readDepth, opening);
+  const sideStep = Math.min(sign * steps.left, sign * steps.right);
+  const step = sideStep + sign * (TOP_WEIGHT * steps.top + BOTTOM_WEIGHT * steps.bottom);
+  return step * ((right - left) * (bottom - top)) ** 0.4;
+}
+
+export function detectFraming({ medium, readers, layout }) {
+  const { vertical, detail } = readers;
+  const depth = medium.lightness.map((value, i) => value - YELLOWNESS_WEIGHT * medium.b[i]);
+  const readDepth = createMeanReader(depth, medium);
+  const uprights = Math.min(vertical(0, 0, 0.4, 1), vertical(0.6, 0, 1, 1)) / layout.edgeTotal;
+  const cornerDetail = Math.min(detail(0, 0, 0.25, 0.5), detail(0.75, 0, 1, 0.5));
+  return [1, -1].map((sign) => {
+    const { parameters: opening, value } = maximizeParameters(
+      (box) => rateOpening(readDepth, sign, box),
+      STARTS,
+      [0.06, 0.02],
+    );
+    const yellowSteps = measureSteps(readers.b, opening);
+    return {
+      model: 'framing',
+      evidence: {
+        step: value / layout.lightnessScale,
+        isLightOpening: sign > 0 ? 1 : 0,
+        // These tell a view through trees or a doorway from a lit face on a dark ground.
+        coolOpening: -Math.max(yellowSteps.left, yellowSteps.right) / 10,
+        uprightSides: Math.sqrt(uprights),
+        detailedCorners: computeLogRatio(cornerDetail, detail(0, 0, 1, 1), 0.5),
+      },
+      counterEvidence: { convergence: layout.convergence },
+      shape: { primary: [createRectangle(opening)] },
+    };
+  });
+}
