@@ -41,7 +41,12 @@ export function ScreenHeader({ title, isModal, color, children }) {
 }
 
 const styles = StyleSheet.create({
-  header: { height: 52, flexDirection: 'row', alignItems: 'center', paddingHorizontal: spacing.xs },
+  header: {
+    minHeight: 52,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: spacing.xs,
+  },
   // Both sides reserve two buttons' width, which keeps the title centered.
   side: { flexGrow: 1, flexBasis: 2 * MIN_TOUCH_SIZE, flexDirection: 'row', alignItems: 'center' },
   actions: { justifyContent: 'flex-end' },
