@@ -1,5 +1,5 @@
 // A jug and fruit on a cloth, lit from the upper left. Its middle half also works as a portrait.
-import { createBand, createGlow, createOvalPath, mixColors } from './shapes';
+import { createBand, createOvalPath, mixColors } from './shapes';
 
 const NATURAL_COLORS = {
   wall: '#3C4132',
@@ -64,11 +64,10 @@ function createLeaf(hex, transform) {
 function createRoom({ wall, table }) {
   const wallColors = [0, 0.3, 0.6, 0.78].map((amount) => darkenColor(wall, amount));
   return [
-    { path: 'M0 0H400V300H0Z', fill: { center: [330, 150], radius: 330, colors: wallColors } },
-    createGlow(320, 150, 150, lightenColor(wall, 0.1), 0.3),
+    { path: 'M0 0H400V200H0Z', fill: { center: [330, 150], radius: 330, colors: wallColors } },
     createShadow('M244 200C240 150 262 140 266 104H300C302 140 330 150 326 200Z', 0.4, 9),
+    createBand(256, 300, [darkenColor(table, 0.55), darkenColor(table, 0.85)]),
     createBand(196, 264, [darkenColor(table, 0.5), table, lightenColor(table, 0.1)]),
-    createBand(264, 300, [darkenColor(table, 0.55), darkenColor(table, 0.85)]),
     { path: 'M0 264H400', fill: lightenColor(table, 0.35), strokeWidth: 1.2, opacity: 0.7 },
   ];
 }

@@ -3,11 +3,10 @@ import { analyzeTemperature } from '../../analysis/analyzeTemperature';
 import { buildLightnessHistogram } from '../../analysis/values/buildLightnessHistogram';
 import { convertPixelsToLab } from '../../color/convertPixelsToLab';
 import { createView } from '../createView';
-import { downscaleImage } from '../downscaleImage';
 import { drawStudyView } from '../drawStudyView';
 import { readPixels } from '../pixels';
 import { renderToImage } from '../renderToImage';
-import { getBounds, getLongEdge, limitLongEdge, scaleToLongEdge } from '../sizes';
+import { getBounds, getImageSize, getLongEdge, limitLongEdge, scaleToLongEdge } from '../sizes';
 import { withDisposal } from '../withDisposal';
 import { createStillLife } from './createStillLife';
 import { drawScene } from './drawScene';
@@ -17,6 +16,19 @@ import { drawScene } from './drawScene';
 const RASTER_SCALE = 2;
 const MAX_RASTER_EDGE = 720;
 const SAMPLE_EDGE = 48;
+
+/** Returns the RGBA bytes of a coarse lattice of the image's pixels. */
+function readSample(renderer, image) {
+  const imageSize = getImageSize(image);
+  const size = limitLongEdge(imageSize, SAMPLE_EDGE);
+  const drawReduced = (canvas) => {
+    canvas.scale(size.width / imageSize.width, size.height / imageSize.height);
+    canvas.drawImage(image, 0, 0);
+  };
+  return withDisposal((track) =>
+    readPixels(renderer, track(renderToImage(renderer, size, drawReduced)), size),
+  );
+}
 
 /** The part of an analysis that the Original, Values, Temperature and Saturation views read. */
 function analyzeTones(pixels) {
@@ -33,7 +45,6 @@ export function drawStillLifeViews(renderer, canvas, panels) {
   const [{ rect: panelSize }] = panels;
   const rasterEdge = Math.min(MAX_RASTER_EDGE, RASTER_SCALE * getLongEdge(panelSize));
   const size = scaleToLongEdge(panelSize, rasterEdge);
-  const sampleSize = limitLongEdge(size, SAMPLE_EDGE);
 
   withDisposal((track) => {
     const image = track(
@@ -41,8 +52,7 @@ export function drawStillLifeViews(renderer, canvas, panels) {
         drawScene(renderer, sceneCanvas, { scene: createStillLife(), rect: getBounds(size) }),
       ),
     );
-    const sample = track(downscaleImage(renderer, image, sampleSize));
-    const analysis = analyzeTones(readPixels(renderer, sample, sampleSize));
+    const analysis = analyzeTones(readSample(renderer, image));
 
     for (const { mode, rect, cornerRadius = 0 } of panels) {
       const view = createView(analysis, { mode, thresholdMethod: 'natural' });

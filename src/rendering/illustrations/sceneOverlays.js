@@ -39,9 +39,9 @@ function sampleBezier(...controlPoints) {
   });
 }
 
-function sampleArc([x, y], radius, startAngle) {
+function sampleArch([x, y], radius) {
   return sampleCurve((fraction) => {
-    const angle = startAngle + fraction * Math.PI;
+    const angle = (1 + fraction) * Math.PI;
     return [x + radius * Math.cos(angle), y + radius * Math.sin(angle)];
   });
 }
@@ -78,7 +78,7 @@ export const GUIDE_GEOMETRIES = {
     points: [[220, 165]],
   }),
   framing: createGeometry({
-    primary: [[[104, 262], ...sampleArc([200, 132], 96, Math.PI), [296, 262], [104, 262]]],
+    primary: [[[104, 262], ...sampleArch([200, 132], 96), [296, 262], [104, 262]]],
   }),
   sCurve: createGeometry({
     primary: [
@@ -98,8 +98,8 @@ export const GUIDE_GEOMETRIES = {
     ],
   }),
   centered: createGeometry({
-    primary: [[...sampleArc([200, 150], 92, 0), ...sampleArc([200, 150], 92, Math.PI)]],
-    secondary: [createVertical(200), createHorizontal(150)],
+    primary: [createVertical(200)],
+    secondary: [createHorizontal(150)],
     points: [[200, 150]],
   }),
   lShape: createGeometry({
