@@ -1,12 +1,11 @@
 // Lays buttons side by side in equal widths, or stacks them when the system text is large.
 import { Children } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { spacing } from '../constants/theme';
-
-const MAX_SIDE_BY_SIDE_FONT_SCALE = 1.4;
+import { useHasLargeText } from '../hooks/useHasLargeText';
 
 export function ButtonRow({ children, style }) {
-  const isStacked = useWindowDimensions().fontScale > MAX_SIDE_BY_SIDE_FONT_SCALE;
+  const isStacked = useHasLargeText();
   return (
     <View style={[styles.container, !isStacked && styles.row, style]}>
       {Children.map(

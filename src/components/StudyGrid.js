@@ -3,10 +3,12 @@ import { FlashList } from '@shopify/flash-list';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '../constants/theme';
+import { useHasLargeText } from '../hooks/useHasLargeText';
 import { StudyCard } from './StudyCard';
 
 const CARD_GAP = 10;
 const MIN_TABLET_CARD_WIDTH = 200;
+const MIN_LARGE_TEXT_CARD_WIDTH = 260;
 // A new study enters at the top and has to show, so the list does not anchor to a visible card.
 const NO_SCROLL_ANCHOR = { disabled: true };
 
@@ -25,11 +27,14 @@ export function StudyGrid({
   ...listProps
 }) {
   const { width } = useWindowDimensions();
+  const columnCount = useHasLargeText()
+    ? Math.max(1, Math.floor(width / MIN_LARGE_TEXT_CARD_WIDTH))
+    : Math.max(2, Math.floor(width / MIN_TABLET_CARD_WIDTH));
   const paddingBottom = useSafeAreaInsets().bottom + bottomClearance;
   return (
     <FlashList
       masonry
-      numColumns={Math.max(2, Math.floor(width / MIN_TABLET_CARD_WIDTH))}
+      numColumns={columnCount}
       data={studies}
       keyExtractor={(study) => study.id}
       maintainVisibleContentPosition={NO_SCROLL_ANCHOR}

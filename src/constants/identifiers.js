@@ -27,6 +27,4 @@ export const GUIDE_TYPES = [
 
 export const THRESHOLD_METHODS = ['equalAreas', 'natural'];
 
-export const TEMPERATURE_BASES = ['hue', 'relative'];
-
 export const VALUE_KEYS = ['low', 'middle', 'high'];
