@@ -59,10 +59,10 @@ export function App({ services, renderOverlay }) {
 function StoreLoader({ services, onLoad }) {
   const { showBoundary } = useErrorBoundary();
   useEffect(() => {
-    Promise.all([createAppStore(services), loadFonts(FONT_ASSETS)]).then(
-      ([store]) => onLoad(store),
-      showBoundary,
-    );
+    // The store reads two of the same font files, which Android would unpack twice at once.
+    loadFonts(FONT_ASSETS)
+      .then(() => createAppStore(services))
+      .then(onLoad, showBoundary);
   }, [services, onLoad, showBoundary]);
   return null;
 }

@@ -16,6 +16,7 @@ export function HarmonyWheel({ analysis, size }) {
   const harmonyLabel = HARMONY_LABELS[analysis.harmonyType].toLowerCase();
   return (
     <SkiaDrawing
+      isDeferred
       draw={drawWheel}
       accessibilityLabel={`Color wheel with the palette in a ${harmonyLabel} pattern`}
       style={{ width: size, height: size }}

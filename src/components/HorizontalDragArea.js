@@ -31,8 +31,9 @@ export function HorizontalDragArea({
   const pan = usePanGesture({
     testID: gestureId,
     runOnJS: true,
-    activeOffsetX: [-3, 3],
-    failOffsetY: [-14, 14],
+    // A slanted scroll has to fail the pan before it activates.
+    activeOffsetX: [-10, 10],
+    failOffsetY: [-8, 8],
     onActivate: ({ x, translationX }) => onDragStart?.(getFraction(x - translationX)),
     onUpdate: ({ x }) => onDrag(getFraction(x)),
     onDeactivate: () => onDragEnd?.(),

@@ -54,6 +54,8 @@ function ModeTab({ mode, previewUri, isSelected, isLocked, onPress }) {
       role="tab"
       aria-label={isLocked ? `${label}, Premium` : label}
       aria-selected={isSelected}
+      // VoiceOver has no trait for a tab, so the hint says that this is a control.
+      accessibilityHint="Shows this view"
       onPress={onPress}
       style={styles.tab}
     >

@@ -6,6 +6,7 @@ import { z } from 'zod/v3';
 import { MAX_NAME_LENGTH } from '../constants/limits';
 import { colors, radii, spacing, textStyles } from '../constants/theme';
 import { getErrorMessage } from '../content/errorMessages';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useAsyncAction } from '../hooks/useAsyncAction';
 import { useStore } from '../hooks/useStore';
 import { countCharacters, studyNameSchema } from '../studies/studyName';
@@ -31,6 +32,7 @@ export function RenameDialog({ study, onClose }) {
     onClose();
   });
   const submitName = handleSubmit(save.runAction);
+  useAnnouncement(fieldState.error?.message);
 
   return (
     <Dialog title="Rename study" onClose={onClose}>
@@ -48,7 +50,7 @@ export function RenameDialog({ study, onClose }) {
         style={[styles.input, fieldState.invalid && styles.invalidInput]}
       />
       <View style={styles.hintRow}>
-        <AppText aria-live="polite" variant="note" color={colors.destructive} style={styles.hint}>
+        <AppText variant="note" color={colors.destructive} style={styles.hint}>
           {fieldState.error?.message}
         </AppText>
         <AppText variant="note" isSecondary>

@@ -13,7 +13,11 @@ import { Touchable } from './Touchable';
  */
 export function SegmentedControl({ label, options, value, onChange, columnCount, style }) {
   // Rounded down so that a full row never wraps; the columns then grow to fill it.
-  const columnStyle = columnCount && { flexBasis: `${Math.floor(100 / columnCount)}%` };
+  // Only columns grow, since on phones a growing child stretches its track across the whole row.
+  const columnStyle = columnCount && {
+    flexGrow: 1,
+    flexBasis: `${Math.floor(100 / columnCount)}%`,
+  };
   return (
     <View role="radiogroup" aria-label={label} style={[styles.track, style]}>
       {options.map((option) => {
@@ -62,7 +66,7 @@ const styles = StyleSheet.create({
     borderRadius: MIN_TOUCH_SIZE / 2,
     backgroundColor: colors.control,
   },
-  target: { flexGrow: 1, minHeight: MIN_TOUCH_SIZE, padding: spacing.xs },
+  target: { minHeight: MIN_TOUCH_SIZE, padding: spacing.xs },
   segment: {
     flexGrow: 1,
     flexDirection: 'row',

@@ -1,7 +1,7 @@
 // A bottom sheet as tall as its content. Mount it to open it; unmount it in `onClose`.
 import BottomSheet, { BottomSheetBackdrop, BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { useRef } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useEffect, useRef } from 'react';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, spacing } from '../constants/theme';
 import { useBackDismissal } from '../hooks/useBackDismissal';
@@ -13,20 +13,35 @@ const MAX_SHEET_WIDTH = 520;
 const VERTICAL_DRAG_OFFSETS = [-8, 8];
 const ANIMATION = { duration: 220 };
 
-function renderDimBackdrop(backdropProps) {
+// The dimming is in `color`, because phones do not hit-test a view whose opacity is zero.
+function SheetBackdrop({ color, style, ...backdropProps }) {
   return (
     <BottomSheetBackdrop
-      opacity={0.4}
       {...backdropProps}
       accessible={false}
       appearsOnIndex={0}
       disappearsOnIndex={-1}
+      opacity={1}
+      style={[style, { backgroundColor: color }]}
     />
   );
 }
 
-function renderClearBackdrop(backdropProps) {
-  return renderDimBackdrop({ ...backdropProps, opacity: 0 });
+function DimBackdrop(backdropProps) {
+  return <SheetBackdrop {...backdropProps} color={colors.backdrop} />;
+}
+
+function ClearBackdrop(backdropProps) {
+  return <SheetBackdrop {...backdropProps} color="transparent" />;
+}
+
+// The library's own background and handle are screen-reader stops that do nothing.
+function SheetBackground({ style }) {
+  return <View style={[style, styles.background]} />;
+}
+
+function SheetHandle() {
+  return <View style={styles.handle} />;
 }
 
 /** @param isBackdropClear leaves the screen undimmed, for a sheet whose effect shows there */
@@ -35,6 +50,7 @@ export function Sheet({ title, isBackdropClear, onClose, children }) {
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
   useBackDismissal(onClose);
+  useEffect(() => Keyboard.dismiss(), []);
 
   return (
     <View aria-modal onAccessibilityEscape={onClose} style={StyleSheet.absoluteFill}>
@@ -47,9 +63,9 @@ export function Sheet({ title, isBackdropClear, onClose, children }) {
         enablePanDownToClose
         activeOffsetY={VERTICAL_DRAG_OFFSETS}
         maxDynamicContentSize={height - insets.top - spacing.xl}
-        backdropComponent={isBackdropClear ? renderClearBackdrop : renderDimBackdrop}
-        backgroundStyle={styles.background}
-        handleIndicatorStyle={styles.handle}
+        backdropComponent={isBackdropClear ? ClearBackdrop : DimBackdrop}
+        backgroundComponent={SheetBackground}
+        handleComponent={SheetHandle}
         style={{ marginHorizontal: Math.max(0, (width - MAX_SHEET_WIDTH) / 2) }}
         onClose={onClose}
       >
@@ -71,13 +87,20 @@ export function Sheet({ title, isBackdropClear, onClose, children }) {
 
 const styles = StyleSheet.create({
   background: {
-    borderRadius: 0,
+    pointerEvents: 'none',
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.card,
     boxShadow: '0 -4px 12px rgba(0, 0, 0, 0.12)',
   },
-  handle: { width: 40, height: 4, backgroundColor: colors.strongBorder },
+  handle: {
+    width: 40,
+    height: 4,
+    alignSelf: 'center',
+    marginVertical: 10,
+    borderRadius: radii.round,
+    backgroundColor: colors.strongBorder,
+  },
   content: { gap: spacing.md, paddingHorizontal: 20 },
   titleRow: {
     flexDirection: 'row',

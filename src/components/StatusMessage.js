@@ -1,6 +1,7 @@
 // A centered empty, denied or failed state that fills its parent and says what to do next.
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, spacing } from '../constants/theme';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { ScrollContent } from './ScrollContent';
@@ -11,6 +12,7 @@ import { ScrollContent } from './ScrollContent';
  * @param children the actions, stacked
  */
 export function StatusMessage({ icon, illustration, title, detail, children }) {
+  useAnnouncement(title);
   return (
     <ScrollContent contentContainerStyle={styles.container} keyboardShouldPersistTaps="handled">
       {illustration ?? (
@@ -18,7 +20,7 @@ export function StatusMessage({ icon, illustration, title, detail, children }) {
           <Icon name={icon} size={32} />
         </View>
       )}
-      <AppText role="heading" aria-live="polite" variant="title" style={styles.title}>
+      <AppText role="heading" variant="title" style={styles.title}>
         {title}
       </AppText>
       <AppText isSecondary style={styles.detail}>

@@ -24,7 +24,7 @@ const ERROR_MESSAGES = {
   },
   analysisFailed: {
     title: "Couldn't analyse this image",
-    detail: 'Nothing is lost. You can try again now or later.',
+    detail: 'Your picture is still here. Try again.',
   },
   studyLimit: {
     title: 'Your library is full',

@@ -5,6 +5,7 @@ import { DEFAULT_VIEW_SETTINGS } from '../constants/viewSettings';
 import { getErrorMessage } from '../content/errorMessages';
 import { requiresPremium, restrictViewSettings } from '../studies/tierRules';
 import { usePaywall } from './usePaywall';
+import { usePremiumObservable } from './usePremiumObservable';
 import { useStore } from './useStore';
 import { useToast } from './useToast';
 
@@ -36,6 +37,7 @@ function convertSettingsToPrefs(settings) {
  */
 export function useViewSettings(studyId) {
   const store = useStore();
+  const isPremium$ = usePremiumObservable();
   const showToast = useToast();
   const openPaywall = usePaywall(studyId);
 
@@ -43,7 +45,7 @@ export function useViewSettings(studyId) {
     observable({ ...DEFAULT_VIEW_SETTINGS, ...convertPrefsToSettings(store.prefs$.peek()) }),
   );
   const [viewSettings$] = useState(() =>
-    computed(() => restrictViewSettings(chosenSettings$.get(), store.isPremium$.get())),
+    computed(() => restrictViewSettings(chosenSettings$.get(), isPremium$.get())),
   );
 
   const changeViewSettings = useCallback(

@@ -3,7 +3,8 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { useStore } from '../../hooks/useStore';
 
 /**
- * @param params `{ pickedImage, source, crop }` for a new study, or `{ studyId }` for a failed one
+ * @param params `{ pickedImage, previewFile, source, crop }` for a new study, or `{ studyId }` for
+ * a failed one
  * @param onComplete receives the id of the ready study
  */
 export function useAnalysis(params, onComplete) {
@@ -34,7 +35,7 @@ export function useAnalysis(params, onComplete) {
   );
 
   function retryAnalysis() {
-    setRequest(error.studyId ? { studyId: error.studyId } : { ...request });
+    setRequest(error.studyId ? { studyId: error.studyId } : { ...request, previewFile: null });
     setProgress(0);
     setError(null);
   }

@@ -124,6 +124,15 @@ describe('selecting two studies', () => {
     expect(await screen.findByRole('heading', { name: 'Compare' })).toBeOnTheScreen();
   });
 
+  test('offers every study after a search', async () => {
+    await renderApp({ studies: TWO_STUDIES });
+    await pressControl('Search');
+    await fireEvent.changeText(await screen.findByLabelText('Search by name'), 'harbor');
+    await longPressStudy('Harbor');
+    await pressControl('Compare with…');
+    expect(await screen.findByRole('checkbox', { name: 'Café terrace, Today' })).toBeOnTheScreen();
+  });
+
   test('starts from a long press with that study selected', async () => {
     await renderApp({ studies: TWO_STUDIES });
     await longPressStudy('Harbor');

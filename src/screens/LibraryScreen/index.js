@@ -38,7 +38,7 @@ export default function LibraryScreen({ route }) {
         </EmptyLibrary>
       );
     }
-    if (studies.length === 0 && query && isLibraryLoaded) {
+    if (studies.length === 0 && query && !selection && isLibraryLoaded) {
       return (
         <StatusMessage
           icon="search-outline"

@@ -35,8 +35,8 @@ export function useLibraryState(compareWithId) {
 
   const isComparing = selection?.purpose === 'compare';
   const studies = useMemo(() => {
-    const matches = searchStudies(allStudies, query ?? '');
-    return isComparing ? matches.filter((study) => study.status === 'ready') : matches;
+    if (isComparing) return allStudies.filter((study) => study.status === 'ready');
+    return searchStudies(allStudies, query ?? '');
   }, [allStudies, query, isComparing]);
 
   // Android can close the app while the picker is open; its result arrives at the next launch.

@@ -12,6 +12,7 @@ import { ScrollContent } from '../../components/ScrollContent';
 import { colors, spacing } from '../../constants/theme';
 import { getErrorMessage } from '../../content/errorMessages';
 import { PREMIUM_FEATURES } from '../../content/premiumFeatures';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useIsPremium } from '../../hooks/useIsPremium';
 import { useRestorePurchase } from '../../hooks/useRestorePurchase';
@@ -19,6 +20,9 @@ import { useStore } from '../../hooks/useStore';
 import { useToast } from '../../hooks/useToast';
 import { FeatureRow } from './components/FeatureRow';
 import { StudyTriptych } from './components/StudyTriptych';
+
+const PENDING_MESSAGE =
+  'Waiting for the store. You can close this page; Premium unlocks when the store answers.';
 
 export default function PaywallScreen({ navigation, route }) {
   const { studyId } = route.params;
@@ -50,6 +54,8 @@ export default function PaywallScreen({ navigation, route }) {
   useEffect(() => {
     if (isPremium && navigation.isFocused()) navigation.goBack();
   }, [isPremium, navigation]);
+
+  useAnnouncement(purchase.isPending && PENDING_MESSAGE);
 
   function startPurchase() {
     setLastAttempt('purchase');
@@ -90,8 +96,8 @@ export default function PaywallScreen({ navigation, route }) {
       <View style={[styles.column, styles.footer, { paddingBottom }]}>
         {failure && <ErrorNotice {...failure} />}
         {purchase.isPending && (
-          <AppText aria-live="polite" variant="note" isSecondary isCompact style={styles.note}>
-            Waiting for the store. You can close this page; Premium unlocks when the store answers.
+          <AppText variant="note" isSecondary isCompact style={styles.note}>
+            {PENDING_MESSAGE}
           </AppText>
         )}
         <Button

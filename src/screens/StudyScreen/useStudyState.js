@@ -3,6 +3,7 @@ import { computed, observable } from '@legendapp/state';
 import { useMemo, useState } from 'react';
 import { getErrorMessage } from '../../content/errorMessages';
 import { usePaywall } from '../../hooks/usePaywall';
+import { usePremiumObservable } from '../../hooks/usePremiumObservable';
 import { useStore } from '../../hooks/useStore';
 import { useToast } from '../../hooks/useToast';
 import { useViewSettings } from '../../hooks/useViewSettings';
@@ -18,6 +19,7 @@ const BAND_SETTING_KEYS = ['mode', 'valueSteps', 'isGrayscale'];
 export function useStudyState(openedStudy) {
   const { study, analysis } = openedStudy;
   const store = useStore();
+  const isPremium$ = usePremiumObservable();
   const showToast = useToast();
   const openPaywall = usePaywall(study.id);
   const { viewSettings$: screenSettings$, changeViewSettings } = useViewSettings(study.id);
@@ -27,7 +29,7 @@ export function useStudyState(openedStudy) {
     const viewSettings$ = computed(() => {
       const settings = screenSettings$.get();
       const customThresholds = thresholdsByStepCount$.get()[settings.valueSteps] ?? null;
-      return restrictViewSettings({ ...settings, customThresholds }, store.isPremium$.get());
+      return restrictViewSettings({ ...settings, customThresholds }, isPremium$.get());
     });
 
     function changeSettings(changes) {
@@ -72,6 +74,7 @@ export function useStudyState(openedStudy) {
     analysis,
     study.id,
     store,
+    isPremium$,
     screenSettings$,
     thresholdsByStepCount$,
     changeViewSettings,

@@ -1,7 +1,8 @@
 // Renders the current view to a file for the zoom viewer, and removes the file afterwards.
 import { useCallback, useEffect, useState } from 'react';
+import { yieldToEventLoop } from '../../analysis/yieldToEventLoop';
 import { getErrorMessage } from '../../content/errorMessages';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useBlockingAction } from '../../hooks/useBlockingAction';
 import { useStore } from '../../hooks/useStore';
 import { useToast } from '../../hooks/useToast';
 import { renderZoomFile } from '../../studies/renderZoomFile';
@@ -11,9 +12,11 @@ export function useZoom({ openedStudy, view$ }) {
   const showToast = useToast();
   const [zoomFile, setZoomFile] = useState(null);
 
-  const { runAction, isPending, error } = useAsyncAction(async () =>
-    setZoomFile(await renderZoomFile(store, openedStudy, view$.peek())),
-  );
+  const { runAction, isPending, error } = useBlockingAction(async () => {
+    // Drawing and encoding block the thread, so the busy state renders first.
+    await yieldToEventLoop();
+    setZoomFile(await renderZoomFile(store, openedStudy, view$.peek()));
+  });
   const closeZoom = useCallback(() => setZoomFile(null), []);
 
   useEffect(() => () => zoomFile?.remove(), [zoomFile]);

@@ -1,12 +1,16 @@
 // The Library before the first study.
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { IllustrationTriptych } from '../../../components/IllustrationTriptych';
 import { StatusMessage } from '../../../components/StatusMessage';
 
 export function EmptyLibrary({ children }) {
   return (
     <StatusMessage
-      illustration={<IllustrationTriptych style={styles.illustration} />}
+      illustration={
+        <View style={styles.frame}>
+          <IllustrationTriptych style={styles.illustration} />
+        </View>
+      }
       title="No studies yet"
       detail="Bring in a reference photo or a master painting to see its values, color and composition."
     >
@@ -16,5 +20,6 @@ export function EmptyLibrary({ children }) {
 }
 
 const styles = StyleSheet.create({
-  illustration: { width: '100%', maxWidth: 420, aspectRatio: 2.1 },
+  frame: { width: '100%', maxWidth: 420 },
+  illustration: { aspectRatio: 2.1 },
 });

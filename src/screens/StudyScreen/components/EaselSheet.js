@@ -7,6 +7,7 @@ import { Sheet } from '../../../components/Sheet';
 import { SwitchRow } from '../../../components/SwitchRow';
 import { MAX_GRID_DIVISIONS, MIN_GRID_DIVISIONS } from '../../../constants/limits';
 import { colors, radii, spacing } from '../../../constants/theme';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { panelStyles } from '../styles';
 
 const INITIAL_GRID_DIVISIONS = 4;
@@ -48,6 +49,7 @@ export function EaselSheet({ studyState: { viewSettings$, changeSettings }, onCl
 }
 
 function DivisionStepper({ divisionCount, onChange }) {
+  useAnnouncement(`${divisionCount} divisions`);
   return (
     <View style={panelStyles.wrappingRow}>
       <AppText variant="rowTitle" style={styles.stepperLabel}>
@@ -61,7 +63,7 @@ function DivisionStepper({ divisionCount, onChange }) {
           disabled={divisionCount <= MIN_GRID_DIVISIONS}
           onPress={() => onChange(divisionCount - 1)}
         />
-        <AppText aria-live="polite" variant="rowTitle" style={styles.divisionCount}>
+        <AppText variant="rowTitle" style={styles.divisionCount}>
           {divisionCount} × {divisionCount}
         </AppText>
         <IconButton

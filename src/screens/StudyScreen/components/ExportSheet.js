@@ -1,6 +1,7 @@
 // Previews an export, then saves it to the photo library or shares it.
 import { useCallback, useMemo, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { yieldToEventLoop } from '../../../analysis/yieldToEventLoop';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { ButtonRow } from '../../../components/ButtonRow';
@@ -13,7 +14,7 @@ import { SwitchRow } from '../../../components/SwitchRow';
 import { ToggleChip } from '../../../components/ToggleChip';
 import { colors, MIN_TOUCH_SIZE, radii, spacing } from '../../../constants/theme';
 import { getErrorMessage } from '../../../content/errorMessages';
-import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { useBlockingAction } from '../../../hooks/useBlockingAction';
 import { useIsPremium } from '../../../hooks/useIsPremium';
 import { useStore } from '../../../hooks/useStore';
 import { useToast } from '../../../hooks/useToast';
@@ -55,8 +56,9 @@ export function ExportSheet({ name, studyState, onClose }) {
     [store, plan],
   );
 
-  const { runAction, isPending, error } = useAsyncAction(async (chosenDestination) => {
-    setDestination(chosenDestination);
+  const { runAction, isPending, error } = useBlockingAction(async (chosenDestination) => {
+    // Drawing and encoding block the thread, so the busy state renders first.
+    await yieldToEventLoop();
     await exportStudy(store, openedStudy, { ...options, destination: chosenDestination });
     // The share sheet also resolves when it is cancelled, so only a save is confirmed.
     if (chosenDestination === 'photoLibrary') {
@@ -65,6 +67,11 @@ export function ExportSheet({ name, studyState, onClose }) {
     }
   });
 
+  function startExport(chosenDestination) {
+    if (!isPending) setDestination(chosenDestination);
+    runAction(chosenDestination);
+  }
+
   function selectMode(selectedMode) {
     if (isModeLocked(selectedMode, isPremium)) openPaywall(() => setMode(selectedMode));
     else setMode(selectedMode);
@@ -72,7 +79,13 @@ export function ExportSheet({ name, studyState, onClose }) {
 
   return (
     <Sheet title="Export" onClose={onClose}>
-      <SegmentedControl label="Layout" options={KIND_OPTIONS} value={kind} onChange={setKind} />
+      <SegmentedControl
+        label="Layout"
+        options={KIND_OPTIONS}
+        columnCount={KIND_OPTIONS.length}
+        value={kind}
+        onChange={setKind}
+      />
       <View style={[styles.preview, { height: previewHeight * (kind === 'view' ? 1 : 1.5) }]}>
         <SkiaDrawing
           testID="export-preview"
@@ -116,12 +129,12 @@ export function ExportSheet({ name, studyState, onClose }) {
           icon="share-outline"
           variant="secondary"
           isBusy={isPending && destination === 'share'}
-          onPress={() => runAction('share')}
+          onPress={() => startExport('share')}
         />
         <Button
           label="Save to photos"
           isBusy={isPending && destination === 'photoLibrary'}
-          onPress={() => runAction('photoLibrary')}
+          onPress={() => startExport('photoLibrary')}
         />
       </ButtonRow>
     </Sheet>

@@ -119,7 +119,13 @@ function SimplifyControl({ studyState: { viewSettings$, changeSettings } }) {
 
 const styles = StyleSheet.create({
   resetButton: { minHeight: MIN_TOUCH_SIZE },
-  simplify: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  simplify: {
+    flexGrow: 1,
+    flexBasis: 140,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+  },
   slider: { flexGrow: 1, minWidth: 84, marginRight: -spacing.sm },
   footer: { justifyContent: 'space-between', marginTop: -spacing.sm },
 });

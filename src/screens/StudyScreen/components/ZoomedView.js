@@ -1,5 +1,6 @@
 // The full-screen zoom viewer. It keeps the screen awake, for a phone that stands on the easel.
 import { useKeepAwake } from 'expo-keep-awake';
+import { StatusBar } from 'expo-status-bar';
 import { memo, useCallback } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -26,7 +27,12 @@ export const ZoomedView = memo(function ZoomedView({ uri, onClose }) {
     [onClose, marginTop],
   );
 
-  return <ZoomViewer uri={uri} onClose={onClose} HeaderComponent={renderHeader} />;
+  return (
+    <>
+      <StatusBar style="light" />
+      <ZoomViewer uri={uri} onClose={onClose} HeaderComponent={renderHeader} />
+    </>
+  );
 });
 
 const styles = StyleSheet.create({
