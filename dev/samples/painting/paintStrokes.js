@@ -1,5 +1,5 @@
-// Repaints a reference image in bristle strokes, from broad to fine, after Hertzmann's "Painterly
-// Rendering with Curved Brush Strokes of Multiple Sizes". Images are RGB arrays from 0 to 255.
+// Repaints a reference image in curved bristle strokes, from broad to fine.
+// An image is `{ width, height, pixels }`, with RGB values from 0 to 255.
 import sharp from 'sharp';
 
 import { createRandom, sampleNoise, smoothStep } from './noise';

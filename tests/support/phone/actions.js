@@ -4,7 +4,10 @@ import { DeviceEventEmitter, Platform } from 'react-native';
 
 import { APP_STATE_EVENT } from './native/reactNativeModules';
 
-/** Waits for an enabled control with this accessible name, and presses it. */
+/**
+ * Waits for an enabled control with this accessible name, and presses it. It also awaits a promise
+ * that `onPress` returns: use `userEvent.press` for an action that has to stay pending.
+ */
 export async function pressControl(name, role = 'button') {
   await fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
 }
