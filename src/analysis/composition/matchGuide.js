@@ -12,6 +12,8 @@ import { computeRamp, roundFraction } from './math';
 
 // Flat images, noise and plain gradients stay below the first value; pictures exceed the second.
 const EDGE_PROMINENCE_RANGE = [0.95, 1.2];
+// Keeps misaligned candidates in the order of their evidence, far below any score that is shown.
+const MIN_ALIGNMENT = 0.1;
 
 /** Returns `{ model, measures, alignment, shape }[]`, with counter-evidence negated. */
 export function listCandidates(guideType, features) {
@@ -20,7 +22,7 @@ export function listCandidates(guideType, features) {
     const { model, evidence, counterEvidence, alignment = 1, shape } = candidate;
     const measures = { ...evidence };
     for (const [name, value] of Object.entries(counterEvidence)) measures[name] = -value;
-    return { model, measures, alignment: alignment * structure, shape };
+    return { model, measures, alignment: Math.max(MIN_ALIGNMENT, alignment) * structure, shape };
   });
 }
 

@@ -30,12 +30,8 @@ export function roundFraction(value) {
   return roundToDecimals(value, 3);
 }
 
-/**
- * Maximizes `getValue(parameters)` by steepest ascent from the best of `starts`, changing one
- * named parameter at a time by each of `stepSizes` in turn. Returns `{ parameters, value }`.
- */
-export function maximizeParameters(getValue, starts, stepSizes) {
-  const parameters = { ...findMaximumBy(starts, getValue) };
+function climbFrom(getValue, start, stepSizes) {
+  const parameters = { ...start };
   const names = Object.keys(parameters);
   let value = getValue(parameters);
   for (const stepSize of stepSizes) {
@@ -44,7 +40,7 @@ export function maximizeParameters(getValue, starts, stepSizes) {
       bestMove = null;
       for (const name of names) {
         const current = parameters[name];
-        for (const moved of [current - stepSize, current + stepSize]) {
+        for (const moved of [current - stepSize, current + stepSize].map(roundFraction)) {
           parameters[name] = moved;
           const movedValue = getValue(parameters);
           if (movedValue > value + 1e-6) {
@@ -58,6 +54,20 @@ export function maximizeParameters(getValue, starts, stepSizes) {
     } while (bestMove);
   }
   return { parameters, value };
+}
+
+/**
+ * Maximizes `getValue(parameters)` by steepest ascent, changing one named parameter at a time by
+ * each of `stepSizes` in turn. Climbing from the `climbCount` best of `starts` keeps the result
+ * from jumping between local maxima. Returns `{ parameters, value }`.
+ */
+export function maximizeParameters(getValue, starts, stepSizes, climbCount = 1) {
+  const results = starts
+    .map((start) => ({ start, value: getValue(start) }))
+    .sort((first, second) => second.value - first.value)
+    .slice(0, climbCount)
+    .map(({ start }) => climbFrom(getValue, start, stepSizes));
+  return findMaximumBy(results, ({ value }) => value);
 }
 
 /** Returns every combination of the listed values: `{ x: [1, 2] }` gives `[{ x: 1 }, { x: 2 }]`. */

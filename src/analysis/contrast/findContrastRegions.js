@@ -10,8 +10,8 @@ const RING_RADIUS = 5;
 const RING_GAP = 1;
 // The deviation of a window that is half black and half white.
 const MAX_DEVIATION = 50;
-// A plain black-to-white gradient stays below this.
-const MIN_DEVIATION = 5;
+// A plain black-to-white gradient reaches about 5.2 at 4:3.
+const MIN_DEVIATION = 5.5;
 const MIN_FRACTION_OF_STRONGEST = 0.25;
 
 // Two passes weight the window toward its center, so that a small accent has one peak.

@@ -1,18 +1,20 @@
 // Computes the features that the detectors share, in steps short enough to yield between.
 import { computeEdges, findRidgePixels } from './computeEdges';
 import { computeSaliency } from './computeSaliency';
+import { computeMassEdges, findChord } from './findChords';
 import { findConvergence } from './findConvergence';
 import { findCurves } from './findCurves';
 import { findHorizons } from './findHorizons';
 import { findMirrorAxes } from './findMirrorAxes';
 import { findSegments } from './findSegments';
 import { findSubjects } from './findSubjects';
+import { fitMassTriangle } from './fitMassTriangle';
 import { createMeanReader, halveMap } from './maps';
 import { summarizeDirections } from './summarizeDirections';
 import { summarizeLayout } from './summarizeLayout';
 import { traceContours } from './traceContours';
 
-export const FEATURE_STEP_COUNT = 6;
+export const FEATURE_STEP_COUNT = 7;
 
 function createMeanReaders(maps, level) {
   return Object.fromEntries(
@@ -33,11 +35,14 @@ export function* extractFeatures(pyramid) {
   const directions = summarizeDirections(edges, ridgePixels, coarse);
   const horizons = findHorizons(edges, ridgePixels);
   yield 'line segments';
-  const convergences = findConvergence(edges, ridgePixels);
+  const convergence = findConvergence(edges, ridgePixels);
   yield 'convergence';
   const mediumEdges = computeEdges(medium);
+  const fineCurves = findCurves(traceContours(edges, ridgePixels));
+  yield 'fine curves';
   const curves = findCurves(traceContours(mediumEdges, findRidgePixels(mediumEdges)));
-  yield 'curves';
+  const massEdges = computeMassEdges(coarse);
+  yield 'broad curves';
   const axes = findMirrorAxes(pyramid, mediumEdges, directions);
   yield 'mirror axes';
   const detail = halveMap(halveMap(edges.magnitude, fine), medium);
@@ -50,10 +55,13 @@ export function* extractFeatures(pyramid) {
     mediumEdges,
     segments,
     horizons,
-    convergences,
+    convergence,
     curves,
     ...axes,
-    detail,
+    fineCurves,
+    massEdges,
+    chords: [-1, 1].map((sign) => findChord(massEdges, sign)),
+    massTriangle: fitMassTriangle({ marginContrast, detail }, coarse),
     marginContrast,
     ...findSubjects(saliency, coarse),
     readers: createMeanReaders(maps, coarse),

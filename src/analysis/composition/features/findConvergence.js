@@ -1,8 +1,8 @@
-// Finds the points that straight oblique edges from many directions aim at.
-import { sumValues } from '../../arithmetic';
+// Finds the point that straight oblique edges from many directions aim at.
+import { findMaximumBy, sumValues } from '../../arithmetic';
 import { computeRamp, listCombinations, maximizeParameters } from '../math';
 
-const MAX_EDGE_COUNT = 350;
+const MAX_EDGE_COUNT = 400;
 const MIN_EDGE_WEIGHT = 0.05;
 // Sines of the angle to the nearer axis. Level and upright edges say nothing about depth.
 const OBLIQUE_RANGE = [0.11, 0.22];
@@ -12,17 +12,18 @@ const MAX_CONTINUATION_ERROR = 0.25;
 const SECTOR_COUNT = 24;
 // An edge aims at a point if its line misses by less than a margin in pixels plus this slope.
 const ANGULAR_TOLERANCE = 0.07;
-const SEARCH_MARGIN = 4;
-const FINAL_MARGIN = 2.2;
+const SEARCH_MARGIN = 3.5;
+const FINAL_MARGIN = 2;
 // In pixels. Nearer edges hit the point whatever their direction.
 const NEAR_DISTANCE = 11;
 const SEARCH_POINTS = listCombinations({
-  x: [0.1, 0.2, 0.3, 0.4, 0.5, 0.6, 0.7, 0.8, 0.9],
-  y: [0.15, 0.25, 0.35, 0.45, 0.55, 0.65, 0.75],
+  x: Array.from({ length: 13 }, (_, i) => (i + 2) / 16),
+  y: Array.from({ length: 12 }, (_, i) => (i + 2) / 16),
 });
-const REFINED_POINT_COUNT = 3;
+// Edges that arrive in mirrored pairs, as in one-point perspective, count this much more.
+const FAN_WEIGHT = 2;
 // A point loses this fraction of its rating per squared unit of distance from the center.
-const OFF_CENTER_PENALTY = 0.6;
+const OFF_CENTER_PENALTY = 1.3;
 
 /** Returns 0-1: how well the edge at pixel `i` continues in a straight line both ways. */
 function measureStraightness({ width, height, weight, directionX, directionY }, i) {
@@ -90,19 +91,27 @@ function gatherVotes(obliqueEdges, pointX, pointY, margin, onVote) {
 }
 
 // The square root makes many directions count for more than one long line.
-function rateVotes(votes) {
-  const ratings = votes.map((vote) => Math.sqrt(vote + 0.5) - Math.SQRT1_2);
-  const sums = { spread: 0, fan: 0, lowerLeft: 0, lowerRight: 0 };
+function rateVotes(votes, { x, y }) {
+  const { sqrt } = Math;
+  let total = 0;
+  let voteSum = 0;
+  let lowerLeft = 0;
+  let lowerRight = 0;
   for (let sector = 0; sector < SECTOR_COUNT / 2; sector++) {
-    const left = ratings[sector];
-    const right = ratings[SECTOR_COUNT - 1 - sector];
-    sums.spread += left + right;
-    sums.fan += Math.sqrt(Math.max(0, left * right));
+    const left = sqrt(2 * votes[sector] + 1) - 1;
+    const right = sqrt(2 * votes[SECTOR_COUNT - 1 - sector] + 1) - 1;
+    total += left + right + FAN_WEIGHT * sqrt(left * right);
+    voteSum += votes[sector] + votes[SECTOR_COUNT - 1 - sector];
     if (sector >= SECTOR_COUNT / 4) continue;
-    sums.lowerLeft += left;
-    sums.lowerRight += right;
+    lowerLeft += left;
+    lowerRight += right;
   }
-  return sums;
+  const centrality = 1 - OFF_CENTER_PENALTY * ((x - 0.5) ** 2 + (y - 0.5) ** 2);
+  return {
+    strength: total * centrality,
+    agreement: total * voteSum,
+    lowerFan: sqrt(lowerLeft * lowerRight),
+  };
 }
 
 /** Returns `{ sector, vote, center }` per sector; `center` is the mean position of its edges. */
@@ -123,36 +132,32 @@ function listRays(obliqueEdges, pointX, pointY, level) {
 }
 
 /**
- * Returns `{ point, strength, fan, lowerFan, rays }[]`, with points in 0-1. `fan` counts edges that
- * arrive from mirrored directions, and `lowerFan` those from both lower quadrants, as a road's do.
+ * Returns `{ point, rays, strength, agreement, lowerFan }`, with points in 0-1. `agreement` is the
+ * strength times the share of all oblique edges that take part. `lowerFan` counts the edges from
+ * both lower quadrants, as a road's. The ratings are maxima over fixed points, so they change
+ * smoothly with the image; only `point` is refined further.
  */
 export function findConvergence(edges, ridgePixels) {
   const { width, height } = edges;
   const obliqueEdges = selectObliqueEdges(edges, ridgePixels);
-  const createObjective =
-    (margin) =>
-    ({ x, y }) => {
-      if (x < 0.02 || x > 0.98 || y < 0.02 || y > 0.9) return 0;
-      const { spread, fan } = rateVotes(gatherVotes(obliqueEdges, x * width, y * height, margin));
-      return (spread + fan) * (1 - OFF_CENTER_PENALTY * ((x - 0.5) ** 2 + (y - 0.5) ** 2));
-    };
-  const rateRoughly = createObjective(SEARCH_MARGIN);
-  const refined = SEARCH_POINTS.map((point) => ({ point, value: rateRoughly(point) }))
-    .sort((first, second) => second.value - first.value)
-    .slice(0, REFINED_POINT_COUNT)
-    .map(({ point }) => maximizeParameters(createObjective(FINAL_MARGIN), [point], [0.04, 0.015]));
+  const ratePoint = (point, margin) =>
+    rateVotes(gatherVotes(obliqueEdges, point.x * width, point.y * height, margin), point);
+  const rated = SEARCH_POINTS.map((point) => ({ point, ...ratePoint(point, SEARCH_MARGIN) }));
+  const best = findMaximumBy(rated, ({ strength }) => strength);
+  const { parameters: point } = maximizeParameters(
+    ({ x, y }) =>
+      Math.min(x, y, 1 - x, 1 - y) > 0 ? ratePoint({ x, y }, FINAL_MARGIN).strength : 0,
+    [best.point],
+    [0.03, 0.01],
+  );
+  const weightSum = sumValues(obliqueEdges.map(({ weight }) => weight)) + 10;
   // Busy images collect votes by chance.
-  const clutter = (sumValues(obliqueEdges.map(({ weight }) => weight)) + 10) ** 0.25;
-  return refined.map(({ parameters: point, value }) => {
-    const sums = rateVotes(
-      gatherVotes(obliqueEdges, point.x * width, point.y * height, FINAL_MARGIN),
-    );
-    return {
-      point,
-      strength: value / clutter,
-      fan: sums.fan / clutter,
-      lowerFan: Math.sqrt(Math.max(0, sums.lowerLeft * sums.lowerRight)) / clutter,
-      rays: listRays(obliqueEdges, point.x * width, point.y * height, edges),
-    };
-  });
+  const chanceLevel = weightSum ** 0.25;
+  return {
+    point,
+    rays: listRays(obliqueEdges, point.x * width, point.y * height, edges),
+    strength: best.strength / chanceLevel,
+    agreement: Math.max(...rated.map(({ agreement }) => agreement)) / (weightSum * chanceLevel),
+    lowerFan: Math.max(...rated.map(({ lowerFan }) => lowerFan)) / chanceLevel,
+  };
 }

@@ -3,7 +3,7 @@ import { computeRamp } from '../math';
 
 // A stretch is split into this many parts of equal length, with a turn between each two.
 const PART_COUNT = 6;
-const PART_LENGTHS = [2, 3, 4, 5, 6, 8, 10];
+const PART_LENGTHS = [2, 3, 4, 5, 6, 8, 10, 13, 16];
 // In radians. A sharper turn is a corner and earns no more.
 const MAX_COUNTED_TURN = 0.44;
 const BEND_RANGE = [0.17, 1.2];

@@ -2,7 +2,7 @@
 import { computeGaussian } from '../math';
 
 // Kernel deviations, as fractions of the width and the height. Subjects tend to be upright.
-const SIDE_KERNEL = { width: 0.12, height: 0.2, iterationCount: 7 };
+const SIDE_KERNEL = { width: 0.14, height: 0.2, iterationCount: 10 };
 const COLUMN_KERNEL = { ...SIDE_KERNEL, height: 1, iterationCount: 1 };
 // Wide enough to take a building or a group as one subject.
 const CENTRAL_KERNEL = { width: 0.2, height: 0.3, iterationCount: 3 };
@@ -51,7 +51,7 @@ function shiftToMode(saliency, level, start, kernel) {
 
 /** Returns `{ sideSubjects: [left, right], centralSubject }`, each subject `{ x, y, mass }`. */
 export function findSubjects(saliency, level) {
-  const sideSubjects = [0.28, 0.72].map((x) => {
+  const sideSubjects = [0.3, 0.7].map((x) => {
     const start = shiftToMode(saliency, level, { x, y: 0.5 }, COLUMN_KERNEL);
     return shiftToMode(saliency, level, start, SIDE_KERNEL);
   });

@@ -27,7 +27,7 @@ function compressMap(map) {
   return map.map((value) => value / (value + mean));
 }
 
-function computeFigureMap({ marginContrast, detail, coarse: { width } }) {
+function computeFigureMap({ marginContrast, detail }, { width }) {
   const compressedDetail = compressMap(detail);
   const figure = compressMap(marginContrast).map((value, i) => value + compressedDetail[i]);
   for (let start = 0; start < figure.length; start += width) {
@@ -54,7 +54,7 @@ function createRowIntegrator(map, { width, height }) {
 /** Returns how far the figure inside the triangle exceeds that on the busier of its two flanks. */
 function measureContrast(sumRow, height, { apexX, top, left, right, bottom }) {
   const isInImage = top >= 0 && bottom <= 1 && left >= 0 && right <= 1;
-  const isLarge = bottom - top >= 0.25 && right - left >= 0.3 && bottom >= 0.55;
+  const isLarge = bottom - top >= 0.245 && right - left >= 0.295 && bottom >= 0.545;
   if (!isInImage || !isLarge || apexX < left || apexX > right) return -Infinity;
 
   const outerLeft = Math.max(0, left - OUTSIDE_MARGIN);
@@ -84,14 +84,11 @@ function measureContrast(sumRow, height, { apexX, top, left, right, bottom }) {
 }
 
 /** Returns `{ contrast, vertices }`, with the apex first and coordinates in 0-1. */
-export function fitMassTriangle(features) {
-  const figure = computeFigureMap(features);
-  const sumRow = createRowIntegrator(figure, features.coarse);
-  const { parameters, value } = maximizeParameters(
-    (triangle) => measureContrast(sumRow, features.coarse.height, triangle),
-    STARTS,
-    [0.08, 0.03],
-  );
+export function fitMassTriangle(maps, level) {
+  const figure = computeFigureMap(maps, level);
+  const sumRow = createRowIntegrator(figure, level);
+  const rateTriangle = (triangle) => measureContrast(sumRow, level.height, triangle);
+  const { parameters, value } = maximizeParameters(rateTriangle, STARTS, [0.08, 0.03], 3);
   const { apexX, top, left, right, bottom } = parameters;
   return {
     contrast: value / (calculateMeanAndDeviation(figure).deviation + 1e-3),

@@ -42,9 +42,10 @@ function summarizeEdges({ horizontal, vertical, rising, falling }) {
 }
 
 export function summarizeLayout(features) {
-  const { readers, coarse, horizontalAxes, verticalAxes, segments, curves } = features;
-  const { lightness, detail, mediumDetail, saliency } = readers;
+  const { readers, coarse, horizontalAxes, verticalAxes, segments, curves, fineCurves } = features;
+  const { lightness, detail, mediumDetail } = readers;
   const lightnessScale = calculateMeanAndDeviation(coarse.lightness).deviation + 2;
+  const edgeProminence = measureEdgeProminence(features.mediumEdges);
   const measureSharpness = (left, right) =>
     computeLogRatio(detail(left, 0, right, 1), mediumDetail(left, 0, right, 1), 0.3);
   const sideLightness = Math.max(lightness(0, 0, 0.25, 0.8), lightness(0.75, 0, 1, 0.8));
@@ -54,18 +55,23 @@ export function summarizeLayout(features) {
   return {
     ...summarizeEdges(readers),
     lightnessScale,
-    edgeProminence: measureEdgeProminence(features.mediumEdges),
+    edgeProminence,
+    // High for one outline on an empty ground.
+    loneObject: Math.log(edgeProminence + 0.1),
     busyness: Math.log(detail(0, 0, 1, 1) + 0.3),
     sideSharpness: (measureSharpness(0, 0.2) + measureSharpness(0.8, 1)) / 2,
     centerGlow: (lightness(0.3, 0.15, 0.7, 0.8) - sideLightness) / lightnessScale,
     skyStep: Math.log(
       0.05 + measureColorStep(readers, [0, 0, 1, 0.3], [0, 0.55, 1, 1]) / lightnessScale,
     ),
-    sideImbalance: Math.abs(saliency(0, 0, 0.5, 1) - saliency(0.5, 0, 1, 1)),
     centralMass: Math.log(features.centralSubject.mass),
     straightLines: Math.log(5 + sumValues(segments.map(({ support }) => support))),
     curvature: curveEnergy ** 0.25,
-    convergence: findHighest(features.convergences, ({ strength }) => strength),
+    bendPerContour: Math.sqrt(
+      sumValues(fineCurves.map(({ strength }) => strength)) / (fineCurves.length + 10),
+    ),
+    lowerFan: features.convergence.lowerFan,
+    convergence: features.convergence.strength,
     // Any image reaches about 0.35 by chance.
     reflection: computeRamp(reflection, 0.35, 1.35),
     mirroredSlants: findHighest(verticalAxes, (axis) => axis.slantMatch),

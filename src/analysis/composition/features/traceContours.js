@@ -4,7 +4,7 @@
 const SEED_CELL_SIZE = 4;
 const MIN_SEED_WEIGHT = 0.2;
 const STEP_LENGTH = 2;
-const MAX_STEP_COUNT = 50;
+const MAX_STEP_COUNT = 80;
 // Each step costs this much edge weight. A trace stops once it is MAX_DEFICIT below its best.
 const STEP_PENALTY = 0.18;
 const MAX_DEFICIT = 0.7;

@@ -10,8 +10,11 @@ const MIN_CONTRAST = 0.1;
 const CENTER = { x: 0.5, y: 0.5 };
 const CENTER_KERNEL = { width: 0.15, height: 0.25 };
 
-export function detectCentered({ centralSubject, coarse, marginContrast, readers, layout }) {
-  const { saliency, detail } = readers;
+export function detectCentered(features) {
+  const { centralSubject, coarse, marginContrast, chords, readers, layout } = features;
+  const { saliency, detail, lightness, b } = readers;
+  // Sky is light and blue.
+  const readAirLight = (top, bottom) => lightness(0, top, 1, bottom) - b(0, top, 1, bottom);
   const { x, y } = centralSubject;
   const centerContrast = measureCentroid(marginContrast, coarse, CENTER, CENTER_KERNEL).mass;
   const sideSaliency = Math.max(saliency(0, 0, 0.3, 1), saliency(0.7, 0, 1, 1));
@@ -33,9 +36,9 @@ export function detectCentered({ centralSubject, coarse, marginContrast, readers
         straightLines: layout.straightLines,
         reflection: layout.reflection,
         lean: layout.lean,
-        skyStep: layout.skyStep,
+        openSky: (readAirLight(0, 0.25) - readAirLight(0.4, 1)) / 30,
+        massBorder: Math.sqrt(Math.max(...chords.map(({ support }) => support))),
         centerGlow: layout.centerGlow,
-        convergence: layout.convergence,
       },
       shape: {
         primary: [createVerticalLine(x)],

@@ -3,11 +3,11 @@ import { createHorizontalLine, createVerticalLine } from '../geometry';
 import { computeLogRatio, computeRamp } from '../math';
 
 const SUBJECT_HALF_WIDTH = 0.12;
-// Uniform saliency gives a mass of 0.15.
-const SUBJECT_MASS_RANGE = [0.13, 0.19];
+// Uniform saliency gives a mass of about 0.17.
+const SUBJECT_MASS_RANGE = [0.14, 0.21];
 const MAX_CROSSING_DISTANCE = 0.07;
 // A horizon counts fully within the second distance of a line, and not at all beyond the first.
-const HORIZON_DISTANCE_RANGE = [0.035, 0.012];
+const HORIZON_DISTANCE_RANGE = [0.04, 0.008];
 
 const getBorderDistance = (coordinate) => Math.min(coordinate, 1 - coordinate);
 const getNearestLine = (coordinate, division) => (coordinate < 0.5 ? division : 1 - division);
@@ -25,7 +25,11 @@ function createGridShape(division, { x, y }) {
   return shape;
 }
 
-function createSubjectCandidate({ readers, layout }, subject, { division, subjectRange }) {
+function createSubjectCandidate(
+  { readers, massTriangle, layout },
+  subject,
+  { division, subjectRange },
+) {
   const { saliency, detail } = readers;
   const { x, y } = subject;
   const readColumn = (center, halfWidth) => saliency(center - halfWidth, 0, center + halfWidth, 1);
@@ -47,7 +51,8 @@ function createSubjectCandidate({ readers, layout }, subject, { division, subjec
     evidence: {
       subjectMass: Math.log(subject.mass),
       overOtherSide: computeLogRatio(column, readColumn(1 - x, SUBJECT_HALF_WIDTH), 0.05),
-      overCenter: computeLogRatio(column, readColumn(0.5, 0.06), 0.05),
+      overInnerSide: computeLogRatio(column, readColumn(x < 0.5 ? x + 0.22 : x - 0.22, 0.06), 0.05),
+      figureContrast: massTriangle.contrast,
       clearOfBorder: Math.log(saliency(0.2, 0.1, 0.8, 0.9)),
     },
     counterEvidence: {
@@ -60,7 +65,6 @@ function createSubjectCandidate({ readers, layout }, subject, { division, subjec
       reflection: layout.reflection,
       lean: layout.lean,
       verticalShare: layout.verticalShare,
-      straightLines: layout.straightLines,
     },
     shape: { ...createGridShape(division, lines), points: [subject] },
   };
@@ -70,7 +74,8 @@ function createHorizonCandidate({ layout }, { y, coverage }, { division }) {
   const lineY = getNearestLine(y, division);
   return {
     model: 'horizonOnLine',
-    alignment: computeRamp(Math.abs(y - lineY), ...HORIZON_DISTANCE_RANGE),
+    alignment:
+      computeRamp(Math.abs(y - lineY), ...HORIZON_DISTANCE_RANGE) * computeRamp(coverage, 0.1, 0.5),
     evidence: {
       coverage,
       horizontalShare: layout.horizontalShare,
@@ -87,6 +92,8 @@ function createHorizonCandidate({ layout }, { y, coverage }, { division }) {
 export function detectDivisions(features, grid) {
   return [
     ...features.sideSubjects.map((subject) => createSubjectCandidate(features, subject, grid)),
-    ...features.horizons.map((horizon) => createHorizonCandidate(features, horizon, grid)),
+    ...features.horizons
+      .map((horizon) => createHorizonCandidate(features, horizon, grid))
+      .filter(({ alignment }) => alignment > 0),
   ];
 }

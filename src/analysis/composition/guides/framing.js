@@ -1,7 +1,7 @@
 // Framing: darker or warmer shapes on both sides and above surround an opening, or the reverse.
 import { createMeanReader } from '../features/maps';
 import { createRectangle } from '../geometry';
-import { computeLogRatio, listCombinations, maximizeParameters } from '../math';
+import { computeLogRatio, computeRamp, listCombinations, maximizeParameters } from '../math';
 
 const STARTS = listCombinations({
   left: [0.12, 0.25, 0.38],
@@ -12,7 +12,7 @@ const STARTS = listCombinations({
 // Distance is light and blue, so the search runs on L* minus this much of b*.
 const YELLOWNESS_WEIGHT = 0.7;
 const FRAME_THICKNESS = 0.2;
-const MIN_MARGIN = 0.04;
+const MIN_MARGIN = 0.035;
 // Many frames, such as a pair of trees, are open above and below.
 const TOP_WEIGHT = 0.35;
 const BOTTOM_WEIGHT = 0.15;
@@ -31,11 +31,16 @@ function measureSteps(read, { left, top, right, bottom }) {
 function rateOpening(readDepth, sign, opening) {
   const { left, top, right, bottom } = opening;
   const margin = Math.min(left, top, 1 - right, 1 - bottom);
-  if (margin < MIN_MARGIN || right - left < 0.2 || bottom - top < 0.3) return -Infinity;
+  if (margin < MIN_MARGIN || right - left < 0.195 || bottom - top < 0.3) return -Infinity;
   const steps = measureSteps(readDepth, opening);
   const sideStep = Math.min(sign * steps.left, sign * steps.right);
   const step = sideStep + sign * (TOP_WEIGHT * steps.top + BOTTOM_WEIGHT * steps.bottom);
   return step * ((right - left) * (bottom - top)) ** 0.4;
+}
+
+function measureCoolness(readYellowness, opening) {
+  const { left, right } = measureSteps(readYellowness, opening);
+  return -Math.max(left, right) / 10;
 }
 
 export function detectFraming({ medium, readers, layout }) {
@@ -44,20 +49,22 @@ export function detectFraming({ medium, readers, layout }) {
   const readDepth = createMeanReader(depth, medium);
   const uprights = Math.min(vertical(0, 0, 0.4, 1), vertical(0.6, 0, 1, 1)) / layout.edgeTotal;
   const cornerDetail = Math.min(detail(0, 0, 0.25, 0.5), detail(0.75, 0, 1, 0.5));
+  const coolOpening = Math.max(...STARTS.map((box) => measureCoolness(readers.b, box)));
   return [1, -1].map((sign) => {
     const { parameters: opening, value } = maximizeParameters(
       (box) => rateOpening(readDepth, sign, box),
       STARTS,
       [0.06, 0.02],
+      3,
     );
-    const yellowSteps = measureSteps(readers.b, opening);
     return {
       model: 'framing',
       evidence: {
         step: value / layout.lightnessScale,
+        clearStep: computeRamp(value / layout.lightnessScale, 1.3, 2),
         isLightOpening: sign > 0 ? 1 : 0,
         // These tell a view through trees or a doorway from a lit face on a dark ground.
-        coolOpening: -Math.max(yellowSteps.left, yellowSteps.right) / 10,
+        coolOpening,
         uprightSides: Math.sqrt(uprights),
         detailedCorners: computeLogRatio(cornerDetail, detail(0, 0, 1, 1), 0.5),
       },

@@ -3,7 +3,7 @@ import { detectDivisions } from './divisions';
 
 const GOLDEN_SECTION = {
   division: (3 - Math.sqrt(5)) / 2,
-  subjectRange: [0.335, 0.378, 0.405, 0.455],
+  subjectRange: [0.335, 0.38, 0.395, 0.485],
 };
 
 export function detectGoldenRatio(features) {

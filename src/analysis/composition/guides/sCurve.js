@@ -1,18 +1,24 @@
 // S-curve: a long contour winds or sweeps smoothly through the picture.
 import { findMaximumBy, sumValues } from '../../arithmetic';
 import { convertToUnitPoint } from '../geometry';
-import { computeMean, computeRamp } from '../math';
+import { computeLogRatio, computeMean, computeRamp } from '../math';
 
 const SMOOTHING_RADIUS = 2;
+// A lone curve on a plain ground is itself the central subject, so the penalty for one is capped.
+const MAX_CENTRAL_MASS = -0.6;
 const ZIGZAG_COLUMNS = [0, 0.25, 0.5];
 const ZIGZAG_ROWS = [0.3, 0.4, 0.5, 0.6, 0.7];
 
-/** Rates a curve higher if it travels far, and if it lies on the ground rather than in the sky. */
-function rateCurve({ points, strength }, { height }) {
+/**
+ * Returns a curve with a `rating`, which is higher if it travels far and if it lies on
+ * the ground rather than in the sky. `scale` is the level's pixel size in medium-level pixels.
+ */
+function rateCurve({ points, strength }, level, scale) {
   const [start, end] = [points[0], points[points.length - 1]];
-  const reach = Math.hypot(end.x - start.x, end.y - start.y) / 40;
+  const reach = (scale * Math.hypot(end.x - start.x, end.y - start.y)) / 40;
   const middleY = (points[points.length >> 1].y + points[(points.length - 1) >> 1].y) / 2;
-  return strength * reach * (0.5 + computeRamp(middleY / height, 0.25, 0.6));
+  const rating = scale * strength * reach * (0.5 + computeRamp(middleY / level.height, 0.25, 0.6));
+  return { points, level, rating };
 }
 
 /** Measures the strongest reversal of slant between a region and the one below it. */
@@ -41,30 +47,39 @@ function smoothPath(points) {
   });
 }
 
-export function detectSCurve({ curves, medium, readers, layout }) {
-  if (curves.length === 0) return [];
-  const ratings = curves.map((curve) => rateCurve(curve, medium));
-  const { points } = findMaximumBy(curves, (curve) => rateCurve(curve, medium));
+export function detectSCurve({ curves, fineCurves, fine, medium, readers, layout }) {
+  const ratedCurves = [
+    ...curves.map((curve) => rateCurve(curve, medium, 1)),
+    ...fineCurves.map((curve) => rateCurve(curve, fine, 0.5)),
+  ];
+  if (ratedCurves.length === 0) return [];
+  const { points, level } = findMaximumBy(ratedCurves, ({ rating }) => rating);
+  const longCurves = Math.log(1 + sumValues(ratedCurves.map(({ rating }) => rating * rating)));
+  const readGround = (read) => read(0, 0.6, 1, 1);
   return [
     {
       model: 'sCurve',
       // The measures of the whole image may not fire the guide without a curve to draw.
-      alignment: computeRamp(Math.max(...ratings), 0, 1),
+      alignment: computeRamp(longCurves, 0, 1),
       evidence: {
-        longCurves: Math.log(1 + sumValues(ratings.map((rating) => rating * rating))),
-        curvature: layout.curvature,
+        longCurves,
+        bendPerContour: layout.bendPerContour,
         obliqueGround: measureObliqueGround(readers),
         zigzag: Math.sqrt(measureZigzag(readers) / layout.edgeTotal),
         horizontalShare: layout.horizontalShare,
-        sideSharpness: layout.sideSharpness,
+        groundSharpness: computeLogRatio(
+          readGround(readers.detail),
+          readGround(readers.mediumDetail),
+          0.3,
+        ),
       },
       counterEvidence: {
-        centralMass: layout.centralMass,
+        centralMass: Math.min(layout.centralMass, MAX_CENTRAL_MASS),
         reflection: layout.reflection,
         mirroredSides: layout.mirroredSides,
         busyness: layout.busyness,
       },
-      shape: { primary: [smoothPath(points).map((point) => convertToUnitPoint(point, medium))] },
+      shape: { primary: [smoothPath(points).map((point) => convertToUnitPoint(point, level))] },
     },
   ];
 }

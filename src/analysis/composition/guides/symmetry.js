@@ -1,5 +1,6 @@
 // Symmetry: the picture mirrors itself across a horizontal or a vertical axis.
 import { createHorizontalLine, createVerticalLine } from '../geometry';
+import { computeRamp } from '../math';
 
 /** Keeps the axes at which the gradients match at least as well as at both neighbors. */
 function selectLocalMaxima(axes) {
@@ -8,14 +9,16 @@ function selectLocalMaxima(axes) {
   );
 }
 
-function createReflectionCandidate({ position, gradientPeak, slantMatch, hueMatch }, layout) {
+function createReflectionCandidate(axis, layout, bestVerticalMatch) {
+  const { position, gradientMatch, gradientPeak, slantMatch, hueMatch } = axis;
   return {
     model: 'reflection',
+    // A picture that mirrors both ways shows the axis that matches clearly better.
+    alignment: computeRamp(bestVerticalMatch - gradientMatch, 0.35, 0.05),
     evidence: { gradientPeak, slantMatch, hueMatch, edgeAmount: Math.log(layout.edgeTotal) },
     counterEvidence: {
       offCenter: Math.abs(position - 0.5),
-      straightLines: layout.straightLines,
-      sideImbalance: layout.sideImbalance,
+      loneObject: layout.loneObject,
     },
     shape: { primary: [createHorizontalLine(position)] },
   };
@@ -24,15 +27,27 @@ function createReflectionCandidate({ position, gradientPeak, slantMatch, hueMatc
 function createBilateralCandidate({ position, gradientMatch, gradientPeak, slantPeak }, layout) {
   return {
     model: 'bilateral',
-    evidence: { gradientMatch, gradientPeak, slantPeak },
-    counterEvidence: { offCenter: Math.abs(position - 0.5), lopsidedness: layout.lopsidedness },
+    evidence: {
+      gradientMatch,
+      gradientPeak,
+      exactMatch: computeRamp(gradientMatch, 0.6, 0.9),
+      slantPeak,
+    },
+    counterEvidence: {
+      offCenter: Math.abs(position - 0.5),
+      lowerFan: layout.lowerFan,
+      loneObject: layout.loneObject,
+    },
     shape: { primary: [createVerticalLine(position)] },
   };
 }
 
 export function detectSymmetry({ horizontalAxes, verticalAxes, layout }) {
+  const bestVerticalMatch = Math.max(...verticalAxes.map(({ gradientMatch }) => gradientMatch));
   return [
-    ...selectLocalMaxima(horizontalAxes).map((axis) => createReflectionCandidate(axis, layout)),
+    ...selectLocalMaxima(horizontalAxes).map((axis) =>
+      createReflectionCandidate(axis, layout, bestVerticalMatch),
+    ),
     ...selectLocalMaxima(verticalAxes).map((axis) => createBilateralCandidate(axis, layout)),
   ];
 }

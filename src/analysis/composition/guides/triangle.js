@@ -1,12 +1,13 @@
 // Triangle: two edges meet at an apex, or the subject's mass widens from a peak to a base.
-import { fitMassTriangle } from '../features/fitMassTriangle';
 import { closePolygon, convertToUnitPoint, intersectSegments } from '../geometry';
 import { computeRamp } from '../math';
 
 const MAX_SEGMENT_COUNT = 30;
-const INVERTED_WEIGHT = 0.6;
-// Edges with this much support are drawn in preference to the fitted mass.
+const INVERTED_WEIGHT = 0.75;
+// Edges with this much support, around this fraction of the image, are
+// drawn in preference to the fitted mass.
 const MIN_DRAWN_SUPPORT = 9;
+const MIN_DRAWN_AREA = 0.06;
 
 /** Returns the far end of `segment` from `apex`, and its support as a side that starts there. */
 function measureSide(segment, apex) {
@@ -43,27 +44,36 @@ function findEdgeTriangle(segments, fine) {
   return best;
 }
 
-export function detectTriangle(features) {
-  const { segments, fine, convergences, layout } = features;
+function measureArea([apex, first, second]) {
+  return (
+    Math.abs((first.x - apex.x) * (second.y - apex.y) - (first.y - apex.y) * (second.x - apex.x)) /
+    2
+  );
+}
+
+export function detectTriangle({ segments, fine, massTriangle, readers, layout }) {
+  const { vertical, rising, falling } = readers;
   const edgeTriangle = findEdgeTriangle(segments, fine);
-  const massTriangle = fitMassTriangle(features);
-  const { vertices } = edgeTriangle.support >= MIN_DRAWN_SUPPORT ? edgeTriangle : massTriangle;
+  const hasClearEdges =
+    edgeTriangle.support >= MIN_DRAWN_SUPPORT &&
+    measureArea(edgeTriangle.vertices) >= MIN_DRAWN_AREA;
+  const { vertices } = hasClearEdges ? edgeTriangle : massTriangle;
   return [
     {
       model: 'triangle',
       evidence: {
         meetingEdges: Math.sqrt(edgeTriangle.support),
         massContrast: massTriangle.contrast,
-        lowerFan: Math.max(...convergences.map(({ lowerFan }) => lowerFan)),
+        lowerFan: layout.lowerFan,
+        uprightSides: (vertical(0, 0, 0.2, 1) + vertical(0.8, 0, 1, 1)) / layout.edgeTotal,
+        obliqueTop: (rising(0, 0, 1, 0.4) + falling(0, 0, 1, 0.4)) / layout.edgeTotal,
         mirroredSlants: layout.mirroredSlants,
         sideSharpness: layout.sideSharpness,
       },
       counterEvidence: {
         lopsidedness: layout.lopsidedness,
-        lean: layout.lean,
         reflection: layout.reflection,
         curvature: layout.curvature,
-        centerGlow: layout.centerGlow,
       },
       shape: { primary: [closePolygon(vertices)] },
     },
