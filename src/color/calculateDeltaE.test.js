@@ -1,17 +1,8 @@
 // Holds CIEDE2000 to the 34 pairs of Sharma, Wu and Dalal.
-import { readFileSync } from 'node:fs';
-
-import { parse } from 'csv-parse/sync';
-
+import { readColorFixture } from '../../tests/support/readColorFixture';
 import { calculateDeltaE } from './calculateDeltaE';
 
-const PAIRS = parse(
-  readFileSync(require.resolve('../../tests/fixtures/color/ciede2000Pairs.csv')),
-  {
-    columns: true,
-    cast: true,
-  },
-);
+const PAIRS = readColorFixture('ciede2000Pairs.csv');
 
 test.each(PAIRS)('pair $pair differs by $deltaE2000 in both directions', (pair) => {
   const firstLab = [pair.L1, pair.a1, pair.b1];

@@ -30,4 +30,6 @@ export function convertHexToRgb(hex) {
   return convertColorToRgb(color);
 }
 
+export const convertHexToLab = (hex) => convertRgbToLab(convertHexToRgb(hex));
+
 export const calculateChroma = ([, a, b]) => Math.hypot(a, b);

@@ -1,25 +1,18 @@
 // Holds the single conversions and the pixel loop to the ColorChecker and to each other.
-import { readFileSync } from 'node:fs';
-
-import { parse } from 'csv-parse/sync';
 import * as fc from 'fast-check';
 
+import { createSample, PROPERTY_OPTIONS, rgbArbitrary } from '../../tests/support/pixelSamples';
+import { readColorFixture } from '../../tests/support/readColorFixture';
 import {
   convertHexToLab,
-  createSample,
-  PROPERTY_OPTIONS,
-  rgbArbitrary,
-} from '../../tests/support/pixelSamples';
-import { convertHexToRgb, convertLabToHex, convertLabToRgb, convertRgbToLab } from './conversions';
+  convertHexToRgb,
+  convertLabToHex,
+  convertLabToRgb,
+  convertRgbToLab,
+} from './conversions';
 import { convertPixelsToLab } from './convertPixelsToLab';
 
-const PATCHES = parse(
-  readFileSync(require.resolve('../../tests/fixtures/color/colorChecker.csv')),
-  {
-    columns: true,
-    cast: true,
-  },
-);
+const PATCHES = readColorFixture('colorChecker.csv');
 
 const calculateDistance = (firstLab, secondLab) =>
   Math.hypot(...firstLab.map((channel, index) => channel - secondLab[index]));

@@ -1,5 +1,5 @@
 // Tests the mapping between colors and the painter's wheel.
-import { convertHexToLab } from '../../tests/support/pixelSamples';
+import { convertHexToLab } from './conversions';
 import { calculateAngularDistance, getWheelColor, getWheelPosition } from './paintersWheel';
 
 const getAngle = (hex) => getWheelPosition(convertHexToLab(hex)).angle;

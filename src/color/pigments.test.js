@@ -1,10 +1,10 @@
 // Tests the pigment table and the search in it.
 import * as fc from 'fast-check';
 
-import { convertHexToLab, PROPERTY_OPTIONS, rgbArbitrary } from '../../tests/support/pixelSamples';
+import { PROPERTY_OPTIONS, rgbArbitrary } from '../../tests/support/pixelSamples';
 import PIGMENTS from '../content/pigments.json';
 import { calculateDeltaE } from './calculateDeltaE';
-import { convertRgbToLab } from './conversions';
+import { convertHexToLab, convertRgbToLab } from './conversions';
 import { describePigmentMatch, findNearestPigment, getPigment } from './pigments';
 
 test('the table has at least 80 pigments, each with its own id', () => {
@@ -17,8 +17,11 @@ test('every colorIndex is one Colour Index code or "Mixture"', () => {
   expect(PIGMENTS.filter(({ colorIndex }) => !pattern.test(colorIndex))).toEqual([]);
 });
 
-test('returns a pigment by id, and rejects an unknown id', () => {
+test('returns a pigment by id', () => {
   expect(getPigment('mars-black')).toMatchObject({ name: 'Mars Black', colorIndex: 'PBk11' });
+});
+
+test('rejects an unknown id', () => {
   expect(() => getPigment('unknown')).toThrow('"unknown"');
 });
 

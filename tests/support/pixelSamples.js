@@ -1,13 +1,11 @@
 // Synthetic RGBA pixel samples for the tests of the color analysis.
 import * as fc from 'fast-check';
 
-import { convertHexToRgb, convertRgbToLab } from '../../src/color/conversions';
+import { convertHexToLab, convertHexToRgb } from '../../src/color/conversions';
 
 export const PROPERTY_OPTIONS = { seed: 20240611, numRuns: 100 };
 
 export const rgbArbitrary = fc.tuple(fc.nat(255), fc.nat(255), fc.nat(255));
-
-export const convertHexToLab = (hex) => convertRgbToLab(convertHexToRgb(hex));
 
 export const createSample = (rgbs) => Uint8Array.from(rgbs.flatMap((rgb) => [...rgb, 255]));
 

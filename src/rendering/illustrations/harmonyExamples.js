@@ -1,6 +1,6 @@
 // The still life's colors in each harmony, and the wheel that plots them.
 import { HUE_OFFSETS } from '../../analysis/harmony/analyzeHarmony';
-import { convertHexToRgb, convertRgbToLab } from '../../color/conversions';
+import { convertHexToLab } from '../../color/conversions';
 import { getWheelColor, normalizeAngle } from '../../color/paintersWheel';
 import { mixColors } from './shapes';
 
@@ -33,7 +33,7 @@ export function createHarmonyExample(harmonyType) {
   const harmonyAngles = HUE_OFFSETS[harmonyType].map((offset) => normalizeAngle(rotation + offset));
   const palette = SURFACES.map(({ gray, grayAmount, weight }, index) => {
     const hex = mixColors(getWheelColor(harmonyAngles[hueIndexes[index]]), gray, grayAmount);
-    return { hex, lab: convertRgbToLab(convertHexToRgb(hex)), weight };
+    return { hex, lab: convertHexToLab(hex), weight };
   });
   return {
     colors: Object.fromEntries(SURFACES.map(({ name }, index) => [name, palette[index].hex])),
