@@ -10,18 +10,19 @@ import { SegmentedControl } from '../../src/components/SegmentedControl';
 import { SwitchRow } from '../../src/components/SwitchRow';
 import { colors, radii, spacing } from '../../src/constants/theme';
 import { getErrorMessage } from '../../src/content/errorMessages';
+import { capitalizeText } from '../../src/content/formatText';
 import { useAsyncAction } from '../../src/hooks/useAsyncAction';
 import { BILLING_BEHAVIORS } from '../fakeBilling';
 import { loadSampleStudies } from '../samples/loadSampleStudies';
 
 const BEHAVIOR_OPTIONS = BILLING_BEHAVIORS.map((behavior) => ({
   value: behavior,
-  label: behavior[0].toUpperCase() + behavior.slice(1),
+  label: capitalizeText(behavior),
 }));
 
 export function DevControls({ store, billing, onClose, onHide }) {
-  // The fake holds the state; this only shows it again after a change.
-  const [, renderAgain] = useReducer((renderCount) => renderCount + 1, 0);
+  // `billing` is not observable, so each change of it needs a render.
+  const [, forceRender] = useReducer((renderCount) => renderCount + 1, 0);
   const loading = useAsyncAction(async () => {
     await loadSampleStudies(store);
     onClose();
@@ -42,7 +43,7 @@ export function DevControls({ store, billing, onClose, onHide }) {
         value={billing.getBehavior()}
         onChange={(behavior) => {
           billing.setBehavior(behavior);
-          renderAgain();
+          forceRender();
         }}
       />
       <SwitchRow
@@ -51,7 +52,7 @@ export function DevControls({ store, billing, onClose, onHide }) {
         isOn={billing.getOwned()}
         onChange={(isOwned) => {
           billing.setOwned(isOwned);
-          renderAgain();
+          forceRender();
         }}
       />
       {loading.error && <ErrorNotice {...getErrorMessage(loading.error)} />}

@@ -1,6 +1,7 @@
 // Words a harmony result: its title, and a sentence about this picture's hues.
-import { calculateChroma, convertHexToRgb, convertRgbToLab } from '../color/conversions';
+import { calculateChroma, convertHexToLab } from '../color/conversions';
 import { calculateAngularDistance, calculateRotation } from '../color/paintersWheel';
+import { capitalizeText } from '../content/formatText';
 import { HARMONY_TEMPLATES } from '../content/harmonySentences';
 import { HARMONY_LABELS } from '../content/labels';
 import { findMaximumBy, findMinimumBy, sumValues } from './arithmetic';
@@ -90,7 +91,7 @@ function findAccent(hues, colorCloud) {
       hues.every((hue) => calculateAngularDistance(angle, hue.angle) >= MIN_ACCENT_DISTANCE),
     )
     .map(({ hex, angle, weight }) => {
-      const lab = convertRgbToLab(convertHexToRgb(hex));
+      const lab = convertHexToLab(hex);
       return { angle, lab, chroma: calculateChroma(lab), area: weight, weight };
     })
     .filter(isChromatic);
@@ -113,6 +114,6 @@ export function describeHarmony(analysis) {
   const sentence = describeHues(analysis);
   return {
     title: analysis.harmonyFit >= MIN_STRONG_FIT ? label : `Closest to ${label.toLowerCase()}`,
-    sentence: sentence[0].toUpperCase() + sentence.slice(1),
+    sentence: capitalizeText(sentence),
   };
 }

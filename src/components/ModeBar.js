@@ -3,6 +3,7 @@ import { selectionAsync } from 'expo-haptics';
 import { Image, ScrollView, StyleSheet, View } from 'react-native';
 import { MODES } from '../constants/identifiers';
 import { colors, radii } from '../constants/theme';
+import { formatControlLabel } from '../content/formatText';
 import { MODE_LABELS } from '../content/labels';
 import { useIsPremium } from '../hooks/useIsPremium';
 import { isModeLocked } from '../studies/tierRules';
@@ -52,7 +53,7 @@ function ModeTab({ mode, previewUri, isSelected, isLocked, onPress }) {
   return (
     <Touchable
       role="tab"
-      aria-label={isLocked ? `${label}, Premium` : label}
+      aria-label={formatControlLabel(label, isLocked)}
       aria-selected={isSelected}
       // VoiceOver has no trait for a tab, so the hint says that this is a control.
       accessibilityHint="Shows this view"

@@ -2,6 +2,7 @@
 import { selectionAsync } from 'expo-haptics';
 import { StyleSheet, View } from 'react-native';
 import { colors, MIN_TOUCH_SIZE, radii, spacing } from '../constants/theme';
+import { formatControlLabel } from '../content/formatText';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
@@ -27,7 +28,7 @@ export function SegmentedControl({ label, options, value, onChange, columnCount,
           <Touchable
             key={option.value}
             role="radio"
-            aria-label={option.isLocked ? `${spokenLabel}, Premium` : spokenLabel}
+            aria-label={formatControlLabel(spokenLabel, option.isLocked)}
             aria-checked={isSelected}
             onPress={() => {
               selectionAsync();

@@ -2,17 +2,14 @@
 import { selectionAsync } from 'expo-haptics';
 import { StyleSheet, View } from 'react-native';
 import { colors, MIN_TOUCH_SIZE, radii, spacing } from '../constants/theme';
+import { formatControlLabel } from '../content/formatText';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
-/**
- * @param icon optional Ionicons name; a locked chip shows a lock in its stead
- * @param onChange receives the opposite of `isOn`
- */
-export function ToggleChip({ label, icon, isOn, isLocked, onChange }) {
+/** @param onChange receives the opposite of `isOn`, also while `isLocked` */
+export function ToggleChip({ label, isOn, isLocked, onChange }) {
   const color = isOn ? colors.inverseText : colors.text;
-  const iconName = isLocked ? 'lock-closed' : icon;
 
   function handlePress() {
     selectionAsync();
@@ -22,13 +19,13 @@ export function ToggleChip({ label, icon, isOn, isLocked, onChange }) {
   return (
     <Touchable
       role="switch"
-      aria-label={isLocked ? `${label}, Premium` : label}
+      aria-label={formatControlLabel(label, isLocked)}
       aria-checked={isOn}
       onPress={handlePress}
       style={styles.target}
     >
       <View style={[styles.chip, isOn && styles.activeChip]}>
-        {iconName && <Icon name={iconName} size={isLocked ? 12 : 16} color={color} />}
+        {isLocked && <Icon name="lock-closed" size={12} color={color} />}
         <AppText variant="label" color={color}>
           {label}
         </AppText>

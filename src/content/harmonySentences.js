@@ -1,4 +1,5 @@
 // The words of the harmony card: names of hues, and the sentences that use them.
+import { joinNames } from './formatText';
 
 const BROWN = { name: 'brown', maxLightness: 48, maxChroma: 46 };
 const RED_BROWN = { name: 'red-brown', maxLightness: 48, maxChroma: 36 };
@@ -62,9 +63,6 @@ export const HUE_NAMES = [
   { endAngle: 342, name: 'red-violet', variants: [VIOLET_GRAY, PINK] },
   { endAngle: 360, ...RED },
 ];
-
-const joinNames = (names) =>
-  [names.slice(0, -1).join(', '), ...names.slice(-1)].filter(Boolean).join(' and ');
 
 const OPPOSITION_PHRASES = {
   opposite: 'across the wheel',

@@ -1,5 +1,6 @@
 // Names the entries of `findPatterns`, and sums up each topic in one sentence.
 import { getPigment } from '../../color/pigments';
+import { joinNames } from '../../content/formatText';
 import { GUIDE_LABELS, HARMONY_LABELS, VALUE_KEY_LABELS } from '../../content/labels';
 
 const TEMPERATURE_LABELS = {
@@ -13,25 +14,28 @@ const TEMPERATURE_LABELS = {
 const BALANCE_TOLERANCE = 0.05;
 const MAX_NAMED_TIE_COUNT = 3;
 
-// `describeLeader` words the one entry with the most studies; `share` is "4 of your 9 studies".
+// `describeTopEntry` describes the one entry with the most studies, given a `countPhrase` such as
+// "4 of your 9 studies".
 const TOPICS = {
   valueKey: {
     getLabel: (id) => VALUE_KEY_LABELS[id],
-    describeLeader: (label, share) => `You lean to ${label.toLowerCase()} pictures: ${share}.`,
+    describeTopEntry: (label, countPhrase) =>
+      `You lean to ${label.toLowerCase()} pictures: ${countPhrase}.`,
   },
   temperature: { getLabel: (id) => TEMPERATURE_LABELS[id] },
   pigment: {
     getLabel: (id) => getPigment(id).name,
-    describeLeader: (label, share) => `${label} returns most often, in ${share}.`,
+    describeTopEntry: (label, countPhrase) => `${label} returns most often, in ${countPhrase}.`,
     emptySentence: 'No pigment appears in more than one of your palettes yet.',
   },
   harmony: {
     getLabel: (id) => HARMONY_LABELS[id],
-    describeLeader: (label, share) => `${label} is the closest harmony in ${share}.`,
+    describeTopEntry: (label, countPhrase) => `${label} is the closest harmony in ${countPhrase}.`,
   },
   guide: {
     getLabel: (id) => GUIDE_LABELS[id],
-    describeLeader: (label, share) => `${label} is your most common guide, in ${share}.`,
+    describeTopEntry: (label, countPhrase) =>
+      `${label} is your most common guide, in ${countPhrase}.`,
     emptySentence: 'None of your studies follows a guide strongly yet.',
   },
 };
@@ -50,18 +54,15 @@ function describeBalance({ warm, cool }) {
   return `${warm > cool ? 'Warm outweighs cool' : 'Cool outweighs warm'} across your pictures.`;
 }
 
-function describeTie(labels, share) {
-  const subject =
-    labels.length > MAX_NAMED_TIE_COUNT
-      ? 'Several'
-      : `${labels.slice(0, -1).join(', ')} and ${labels[labels.length - 1]}`;
-  return `${subject} share the lead, each in ${share}.`;
+function describeTie(labels, countPhrase) {
+  const subject = labels.length > MAX_NAMED_TIE_COUNT ? 'Several' : joinNames(labels);
+  return `${subject} share the lead, each in ${countPhrase}.`;
 }
 
 /** `patterns` is the result of `findPatterns`. */
 export function describeTopic(topic, patterns) {
   if (topic === 'temperature') return describeBalance(patterns.meanTemperatureFractions);
-  const { getLabel, describeLeader, emptySentence } = TOPICS[topic];
+  const { getLabel, describeTopEntry, emptySentence } = TOPICS[topic];
   const { entriesByTopic, studyCount } = patterns;
   const entries = entriesByTopic[topic];
   if (entries.length === 0) return emptySentence;
@@ -70,6 +71,8 @@ export function describeTopic(topic, patterns) {
   const labels = entries
     .filter((entry) => entry.studies.length === topCount)
     .map((entry) => getLabel(entry.id));
-  const share = `${topCount === studyCount ? 'all' : `${topCount} of your`} ${studyCount} studies`;
-  return labels.length === 1 ? describeLeader(labels[0], share) : describeTie(labels, share);
+  const countPhrase = `${topCount === studyCount ? 'all' : `${topCount} of your`} ${studyCount} studies`;
+  return labels.length === 1
+    ? describeTopEntry(labels[0], countPhrase)
+    : describeTie(labels, countPhrase);
 }

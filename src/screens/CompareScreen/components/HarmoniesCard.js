@@ -5,6 +5,7 @@ import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { HarmonyWheel } from '../../../components/HarmonyWheel';
 import { spacing } from '../../../constants/theme';
+import { formatPercentage } from '../../../content/formatText';
 import { SideColumns } from './SideColumns';
 
 // Two wheels and their gap fit a card on a 320-point screen.
@@ -18,7 +19,7 @@ function HarmonyReading({ side: { analysis } }) {
       <View accessible style={styles.texts}>
         <AppText variant="label">{title}</AppText>
         <AppText variant="note" isSecondary>
-          {Math.round(analysis.harmonyFit * 100)}% fit
+          {formatPercentage(analysis.harmonyFit)} fit
         </AppText>
         <AppText variant="note">{sentence}</AppText>
       </View>

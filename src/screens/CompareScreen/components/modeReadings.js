@@ -1,11 +1,13 @@
 // For each mode but Original, a component that puts one study's view into figures or words.
 import { View } from 'react-native';
 import { describeGuide } from '../../../analysis/composition/describeGuide';
-import { describePosition } from '../../../analysis/describePosition';
 import { AppText } from '../../../components/AppText';
-import { colors, saturationRamp } from '../../../constants/theme';
+import { TEMPERATURE_COLORS } from '../../../components/TemperatureBar';
+import { saturationRamp } from '../../../constants/theme';
+import { capitalizeText, formatPercentage } from '../../../content/formatText';
 import { GUIDE_LABELS, VALUE_KEY_LABELS } from '../../../content/labels';
 import {
+  describeRegionPosition,
   getBandName,
   getSaturationShares,
   getTemperatureShares,
@@ -45,23 +47,23 @@ function ValuesReading({ side: { analysis, view, viewSettings } }) {
   );
 }
 
-function colorShares(shares, hexes) {
+function createListEntries(shares, hexes) {
   return shares.map(({ name, percentage }, index) => ({
     hex: hexes[index],
     weight: percentage / 100,
-    label: name[0].toUpperCase() + name.slice(1),
+    label: capitalizeText(name),
   }));
 }
 
 function TemperatureReading({ side: { analysis, viewSettings } }) {
   const shares = getTemperatureShares(analysis, viewSettings.temperatureBasis);
-  return (
-    <ShareList shares={colorShares(shares, [colors.warm, colors.chartNeutral, colors.cool])} />
-  );
+  return <ShareList shares={createListEntries(shares, TEMPERATURE_COLORS)} />;
 }
 
 function SaturationReading({ side: { analysis } }) {
-  return <ShareList shares={colorShares(getSaturationShares(analysis), saturationRamp.slice(1))} />;
+  return (
+    <ShareList shares={createListEntries(getSaturationShares(analysis), saturationRamp.slice(1))} />
+  );
 }
 
 function CompositionReading({ side }) {
@@ -69,7 +71,7 @@ function CompositionReading({ side }) {
   if (!guide) return <Finding title={NO_GUIDE_MESSAGE} />;
   return (
     <Finding
-      title={`${GUIDE_LABELS[guide.guideType]} · ${Math.round(guide.score * 100)}%`}
+      title={`${GUIDE_LABELS[guide.guideType]} · ${formatPercentage(guide.score)}`}
       sentence={describeGuide(guide)}
     />
   );
@@ -78,7 +80,7 @@ function CompositionReading({ side }) {
 function ContrastReading({ side }) {
   const [strongest, ...others] = side.view.contrastRegions;
   if (!strongest) return <Finding title={NO_CONTRAST_MESSAGE} />;
-  const position = describePosition({ x: strongest.cx, y: strongest.cy });
+  const position = describeRegionPosition(strongest, false);
   return (
     <Finding
       title={others.length > 0 ? `${others.length + 1} rings` : '1 ring'}
