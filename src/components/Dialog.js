@@ -1,21 +1,14 @@
 // A centered dialog that stays above the keyboard. Mount it to open it.
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
-import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, spacing } from '../constants/theme';
-import { useBackDismissal } from '../hooks/useBackDismissal';
 import { AppText } from './AppText';
+import { ModalLayer } from './ModalLayer';
 
 export function Dialog({ title, onClose, children }) {
   const { top } = useSafeAreaInsets();
-  useBackDismissal(onClose);
   return (
-    <Animated.View
-      aria-modal
-      entering={FadeIn.duration(140)}
-      onAccessibilityEscape={onClose}
-      style={[StyleSheet.absoluteFill, styles.backdrop]}
-    >
+    <ModalLayer onClose={onClose} style={styles.backdrop}>
       <KeyboardAvoidingView behavior="padding" style={[styles.fill, { paddingTop: top }]}>
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.centered}>
           <View role="dialog" aria-label={title} style={styles.dialog}>
@@ -26,7 +19,7 @@ export function Dialog({ title, onClose, children }) {
           </View>
         </ScrollView>
       </KeyboardAvoidingView>
-    </Animated.View>
+    </ModalLayer>
   );
 }
 

@@ -2,20 +2,15 @@
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, spacing } from '../constants/theme';
 import { useAnnouncement } from '../hooks/useAnnouncement';
-import { AppText } from './AppText';
 import { Icon } from './Icon';
+import { RowText } from './RowText';
 
 export function ErrorNotice({ title, detail }) {
   useAnnouncement(title);
   return (
     <View accessible role="alert" style={styles.notice}>
       <Icon name="alert-circle" size={20} color={colors.destructive} />
-      <View style={styles.texts}>
-        <AppText variant="rowTitle">{title}</AppText>
-        <AppText variant="note" isSecondary>
-          {detail}
-        </AppText>
-      </View>
+      <RowText title={title} detail={detail} style={styles.texts} />
     </View>
   );
 }

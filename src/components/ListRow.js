@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { colors, spacing } from '../constants/theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
+import { RowText } from './RowText';
 import { Touchable } from './Touchable';
 
 /**
@@ -22,16 +23,7 @@ export function ListRow({ icon, label, detail, value, hasChevron, isDestructive,
       style={styles.row}
     >
       <Icon name={icon} color={color} />
-      <View style={styles.texts}>
-        <AppText variant="rowTitle" color={color}>
-          {label}
-        </AppText>
-        {detail && (
-          <AppText variant="note" isSecondary>
-            {detail}
-          </AppText>
-        )}
-      </View>
+      <RowText title={label} detail={detail} color={color} style={styles.texts} />
       {value && <AppText isSecondary>{value}</AppText>}
       {hasChevron && <Icon name="chevron-forward" size={18} color={colors.secondaryText} />}
     </Container>

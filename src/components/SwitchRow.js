@@ -3,7 +3,7 @@ import { selectionAsync } from 'expo-haptics';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { colors, MIN_TOUCH_SIZE, radii, spacing } from '../constants/theme';
-import { AppText } from './AppText';
+import { RowText } from './RowText';
 import { Touchable } from './Touchable';
 
 const THUMB_TRAVEL = 20;
@@ -28,14 +28,7 @@ export function SwitchRow({ label, detail, isOn, onChange }) {
       onPress={handlePress}
       style={styles.row}
     >
-      <View style={styles.texts}>
-        <AppText variant="rowTitle">{label}</AppText>
-        {detail && (
-          <AppText variant="note" isSecondary>
-            {detail}
-          </AppText>
-        )}
-      </View>
+      <RowText title={label} detail={detail} style={styles.texts} />
       <View style={[styles.track, isOn && styles.activeTrack]}>
         <Animated.View style={[styles.thumb, thumbStyle]} />
       </View>

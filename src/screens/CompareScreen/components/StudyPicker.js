@@ -1,14 +1,12 @@
 // Covers the screen with the analysed studies, to choose one. Mount it to open it.
 import { useSelector } from '@legendapp/state/react';
 import { useMemo } from 'react';
-import { StyleSheet } from 'react-native';
-import Animated, { FadeIn } from 'react-native-reanimated';
 import { Button } from '../../../components/Button';
+import { ModalLayer } from '../../../components/ModalLayer';
 import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { StatusMessage } from '../../../components/StatusMessage';
 import { StudyGrid } from '../../../components/StudyGrid';
-import { useBackDismissal } from '../../../hooks/useBackDismissal';
 import { useStore } from '../../../hooks/useStore';
 
 /** @param onSelect receives the chosen summary */
@@ -18,15 +16,9 @@ export function StudyPicker({ title, excludedIds, onSelect, onClose }) {
     () => allStudies.filter(({ id, status }) => status === 'ready' && !excludedIds.includes(id)),
     [allStudies, excludedIds],
   );
-  useBackDismissal(onClose);
 
   return (
-    <Animated.View
-      aria-modal
-      entering={FadeIn.duration(140)}
-      onAccessibilityEscape={onClose}
-      style={StyleSheet.absoluteFill}
-    >
+    <ModalLayer onClose={onClose}>
       <Screen>
         <ScreenHeader title={title} isModal />
         {studies.length > 0 ? (
@@ -41,6 +33,6 @@ export function StudyPicker({ title, excludedIds, onSelect, onClose }) {
           </StatusMessage>
         )}
       </Screen>
-    </Animated.View>
+    </ModalLayer>
   );
 }

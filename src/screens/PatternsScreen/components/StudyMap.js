@@ -1,7 +1,6 @@
 // A decorative, icon-sized preview of one of a study's stored maps.
 import { useEffect, useState } from 'react';
-import { Image, StyleSheet, View } from 'react-native';
-import { colors } from '../../../constants/theme';
+import { ThumbnailImage } from '../../../components/ThumbnailImage';
 import { useStore } from '../../../hooks/useStore';
 
 /** @param kind 'value' or 'temperature'; a study that has lost its maps shows its thumbnail */
@@ -17,11 +16,5 @@ export function StudyMap({ study: { id, thumbnailUri }, kind, style }) {
     };
   }, [store, id, kind, thumbnailUri]);
 
-  return (
-    <View aria-hidden style={[styles.frame, style]}>
-      {uri && <Image source={{ uri }} fadeDuration={0} style={StyleSheet.absoluteFill} />}
-    </View>
-  );
+  return <ThumbnailImage uri={uri} style={style} />;
 }
-
-const styles = StyleSheet.create({ frame: { overflow: 'hidden', backgroundColor: colors.border } });

@@ -1,7 +1,7 @@
 // One Premium feature.
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
+import { RowText } from '../../../components/RowText';
 import { colors, radii } from '../../../constants/theme';
 
 export function FeatureRow({ icon, title, detail }) {
@@ -10,12 +10,7 @@ export function FeatureRow({ icon, title, detail }) {
       <View style={styles.iconCircle}>
         <Icon name={icon} size={20} />
       </View>
-      <View style={styles.texts}>
-        <AppText variant="rowTitle">{title}</AppText>
-        <AppText variant="note" isSecondary>
-          {detail}
-        </AppText>
-      </View>
+      <RowText title={title} detail={detail} style={styles.texts} />
     </View>
   );
 }
