@@ -6,6 +6,7 @@ import { findThresholds, measureBands } from '../../src/analysis/values';
 import { FREE_VALUE_STEPS } from '../../src/constants/limits';
 import { decodeImage } from '../../src/rendering/decodeImage';
 import { readAnalysisInput } from '../../src/rendering/samplePixels';
+import { withDisposal } from '../../src/rendering/withDisposal';
 import { createWorkingCopy } from '../../src/studies/workingCopy';
 import { readImageSize } from './readImageSize';
 
@@ -17,12 +18,10 @@ async function sampleWorkingCopy(context, filePath) {
   files.remove(workingCopy.imageUri);
   files.remove(workingCopy.thumbnailUri);
 
-  const image = decodeImage(context.renderer, bytes);
-  try {
-    return { ...workingCopy, input: readAnalysisInput(context.renderer, image) };
-  } finally {
-    image.dispose();
-  }
+  const input = withDisposal((track) =>
+    readAnalysisInput(context.renderer, track(decodeImage(context.renderer, bytes))),
+  );
+  return { ...workingCopy, input };
 }
 
 function listValueBands({ lightnessHistogram }, method) {
@@ -36,7 +35,7 @@ function listValueBands({ lightnessHistogram }, method) {
 /** `context` is `{ services, renderer }`. Returns the record that `npm run analyze` prints. */
 export async function analyzeFile(context, filePath) {
   const { width, height, input } = await sampleWorkingCopy(context, filePath);
-  const analysis = await analyzeImage(input, {});
+  const analysis = await analyzeImage(input);
   return {
     filePath,
     width,

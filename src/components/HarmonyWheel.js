@@ -3,6 +3,7 @@ import { useCallback } from 'react';
 import { HARMONY_LABELS } from '../content/labels';
 import { useStore } from '../hooks/useStore';
 import { drawHarmonyWheel } from '../rendering/drawHarmonyWheel';
+import { getBounds } from '../rendering/sizes';
 import { SkiaDrawing } from './SkiaDrawing';
 
 /** @param size diameter in points */
@@ -10,7 +11,7 @@ export function HarmonyWheel({ analysis, size }) {
   const { renderer } = useStore();
   const drawWheel = useCallback(
     (canvas, canvasSize) =>
-      drawHarmonyWheel(renderer, canvas, { analysis, rect: { x: 0, y: 0, ...canvasSize } }),
+      drawHarmonyWheel(renderer, canvas, { analysis, rect: getBounds(canvasSize) }),
     [renderer, analysis],
   );
   const harmonyLabel = HARMONY_LABELS[analysis.harmonyType].toLowerCase();

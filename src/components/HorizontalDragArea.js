@@ -7,6 +7,7 @@ import {
   usePanGesture,
   useTapGesture,
 } from 'react-native-gesture-handler';
+import { clamp } from 'react-native-reanimated';
 
 /**
  * @param inset points at each end that lie outside the 0-1 range, such as a thumb's radius
@@ -25,7 +26,7 @@ export function HorizontalDragArea({
   const [width, setWidth] = useState(0);
 
   function getFraction(x) {
-    return Math.min(1, Math.max(0, (x - inset) / Math.max(1, width - 2 * inset)));
+    return clamp((x - inset) / Math.max(1, width - 2 * inset), 0, 1);
   }
 
   const pan = usePanGesture({

@@ -1,5 +1,6 @@
 // A slider from 0 to 1.
 import { StyleSheet, View } from 'react-native';
+import { clamp } from 'react-native-reanimated';
 import { colors, MIN_TOUCH_SIZE, radii } from '../constants/theme';
 import { getAdjustableProps } from './getAdjustableProps';
 import { HorizontalDragArea } from './HorizontalDragArea';
@@ -19,8 +20,7 @@ export function Slider({ label, value, onChange, style }) {
       {...getAdjustableProps({
         label,
         percentage: value * 100,
-        onStep: (direction) =>
-          onChange(Math.min(1, Math.max(0, value + direction * SCREEN_READER_STEP))),
+        onStep: (direction) => onChange(clamp(value + direction * SCREEN_READER_STEP, 0, 1)),
       })}
     >
       <View style={styles.track}>

@@ -5,6 +5,7 @@ import { isToday } from 'date-fns/isToday';
 import { isYesterday } from 'date-fns/isYesterday';
 import { memo } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
+import { clamp } from 'react-native-reanimated';
 import { colors, radii, spacing } from '../constants/theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -38,7 +39,7 @@ export const StudyCard = memo(function StudyCard({ study, isSelected, onPress, o
   const notice = STATUS_NOTICES[study.status];
   const caption = notice?.text ?? formatStudyDate(study.createdAt);
   const imageRatio = study.thumbnailUri ? study.width / study.height : 4 / 3;
-  const aspectRatio = Math.min(MAX_ASPECT_RATIO, Math.max(MIN_ASPECT_RATIO, imageRatio));
+  const aspectRatio = clamp(imageRatio, MIN_ASPECT_RATIO, MAX_ASPECT_RATIO);
   const isSelecting = isSelected !== undefined;
   const handleLongPress = onLongPress && (() => onLongPress(study));
 

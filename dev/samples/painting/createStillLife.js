@@ -1,4 +1,5 @@
 // Lights and views a group of solids by sphere tracing, with soft shadows and ambient occlusion.
+import { sumValues } from '../../../src/analysis/arithmetic';
 import { parseColor } from './colors';
 import { smoothStep } from './noise';
 
@@ -7,9 +8,9 @@ const MAX_STEP_COUNT = 160;
 const HIT_DISTANCE = 0.002;
 const SHADOW_HARDNESS = 7;
 
-const multiplyDot = (first, second) =>
+const calculateDotProduct = (first, second) =>
   first[0] * second[0] + first[1] * second[1] + first[2] * second[2];
-const addScaled = (origin, direction, scale) =>
+const addScaledVector = (origin, direction, scale) =>
   origin.map((value, axis) => value + direction[axis] * scale);
 const normalizeVector = (vector) => vector.map((value) => value / Math.hypot(...vector));
 
@@ -31,7 +32,7 @@ function findSurface(solids, direction) {
     if (distance < HIT_DISTANCE) break;
     length += distance;
   }
-  const point = addScaled(CAMERA_POSITION, direction, length);
+  const point = addScaledVector(CAMERA_POSITION, direction, length);
   const distances = solids.map(({ getDistance }) => getDistance(...point));
   const distance = Math.min(...distances);
   const solid = solids[distances.indexOf(distance)];
@@ -52,11 +53,11 @@ function measureVisibility(solids, origin, lightDirection) {
   return smoothStep(0, 1, visibility);
 }
 
-/** From 0.2 in a crevice to 1 in the open. */
-function measureOpenness(solids, point, normal) {
+/** The ambient occlusion factor: from 0.2 (occluded) to 1 (unoccluded). */
+function measureAmbientVisibility(solids, point, normal) {
   const lengths = [0.05, 0.15, 0.3, 0.6];
   const ratios = lengths.map((length) => getSceneDistance(solids, point, normal, length) / length);
-  const meanRatio = ratios.reduce((sum, ratio) => sum + ratio) / lengths.length;
+  const meanRatio = sumValues(ratios) / lengths.length;
   return 0.2 + 0.8 * smoothStep(-0.1, 0.8, meanRatio);
 }
 
@@ -73,23 +74,33 @@ export function createStillLife({ solids, view, light }) {
   );
 
   function measureBeam(point) {
-    const offset = addScaled(point, light.target, -1);
-    const axisOffset = addScaled(offset, lightDirection, -multiplyDot(offset, lightDirection));
+    const offset = addScaledVector(point, light.target, -1);
+    const axisOffset = addScaledVector(
+      offset,
+      lightDirection,
+      -calculateDotProduct(offset, lightDirection),
+    );
     return 0.06 + smoothStep(light.radius, 0.2 * light.radius, Math.hypot(...axisOffset));
   }
 
   return (x, y) => {
     const viewPoint = [(x - 0.5) * view.width, view.centerY + (0.5 - y) * view.height, 0];
-    const direction = normalizeVector(addScaled(viewPoint, CAMERA_POSITION, -1));
+    const direction = normalizeVector(addScaledVector(viewPoint, CAMERA_POSITION, -1));
     const { point, solid, normal } = findSurface(solids, direction);
-    const visibility = measureVisibility(solids, addScaled(point, normal, 0.02), lightDirection);
+    const visibility = measureVisibility(
+      solids,
+      addScaledVector(point, normal, 0.02),
+      lightDirection,
+    );
     const keyLight = light.intensity * visibility * measureBeam(point);
-    const diffuse = keyLight * Math.max(0, multiplyDot(normal, lightDirection));
-    const halfVector = normalizeVector(addScaled(lightDirection, direction, -1));
-    const highlight = Math.max(0, multiplyDot(normal, halfVector)) ** (20 + 240 * solid.gloss);
-    const openness = measureOpenness(solids, point, normal);
-    const ambient = openness * (0.65 + 0.35 * normal[1]);
-    const bounce = openness * smoothStep(0.4, -0.9, normal[1]) * smoothStep(-0.3, 0.1, point[1]);
+    const diffuse = keyLight * Math.max(0, calculateDotProduct(normal, lightDirection));
+    const halfVector = normalizeVector(addScaledVector(lightDirection, direction, -1));
+    const highlight =
+      Math.max(0, calculateDotProduct(normal, halfVector)) ** (20 + 240 * solid.gloss);
+    const ambientVisibility = measureAmbientVisibility(solids, point, normal);
+    const ambient = ambientVisibility * (0.65 + 0.35 * normal[1]);
+    const bounce =
+      ambientVisibility * smoothStep(0.4, -0.9, normal[1]) * smoothStep(-0.3, 0.1, point[1]);
     return solid.getColor(...point).map((albedo, channel) => {
       const irradiance =
         diffuse * keyColor[channel] +

@@ -1,4 +1,5 @@
 // Deterministic random numbers, noise and interpolation.
+import { lerp } from 'culori/fn';
 
 function hashIntegers(x, y) {
   let hash = Math.imul(x, 374761393) + Math.imul(y, 668265263);
@@ -9,15 +10,11 @@ function hashIntegers(x, y) {
 /** Returns `getRandom(min = 0, max = 1)`. */
 export function createRandom(seed) {
   let index = 0;
-  return (min = 0, max = 1) => mixNumbers(min, max, hashIntegers(index++, seed));
-}
-
-export function mixNumbers(first, second, fraction) {
-  return first + (second - first) * fraction;
+  return (min = 0, max = 1) => lerp(min, max, hashIntegers(index++, seed));
 }
 
 export function mixVectors(first, second, fraction) {
-  return first.map((value, index) => mixNumbers(value, second[index], fraction));
+  return first.map((value, index) => lerp(value, second[index], fraction));
 }
 
 /** Rises smoothly from 0 at `start` to 1 at `end`. */
@@ -30,9 +27,9 @@ export function smoothStep(start, end, value) {
 export function sampleNoise(x, y) {
   const [column, row] = [Math.floor(x), Math.floor(y)];
   const fractionX = smoothStep(0, 1, x - column);
-  return mixNumbers(
-    mixNumbers(hashIntegers(column, row), hashIntegers(column + 1, row), fractionX),
-    mixNumbers(hashIntegers(column, row + 1), hashIntegers(column + 1, row + 1), fractionX),
+  return lerp(
+    lerp(hashIntegers(column, row), hashIntegers(column + 1, row), fractionX),
+    lerp(hashIntegers(column, row + 1), hashIntegers(column + 1, row + 1), fractionX),
     smoothStep(0, 1, y - row),
   );
 }

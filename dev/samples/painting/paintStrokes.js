@@ -2,6 +2,7 @@
 // An image is `{ width, height, pixels }`, with RGB values from 0 to 255.
 import sharp from 'sharp';
 
+import { sumValues } from '../../../src/analysis/arithmetic';
 import { createRandom, sampleNoise, smoothStep } from './noise';
 
 // A brush paints only where the canvas differs from the reference by more than `tolerance`.
@@ -32,8 +33,7 @@ function measureDifference(first, second) {
 
 /** Follows the reference's contours, and `defaultAngle` where the reference is flat. */
 function findStrokeAngle(reference, x, y, radius, defaultAngle) {
-  const sumChannels = (sampleX, sampleY) =>
-    readColor(reference, sampleX, sampleY).reduce((sum, channel) => sum + channel);
+  const sumChannels = (sampleX, sampleY) => sumValues(readColor(reference, sampleX, sampleY));
   const gradientX = sumChannels(x + radius, y) - sumChannels(x - radius, y);
   const gradientY = sumChannels(x, y + radius) - sumChannels(x, y - radius);
   const contourAngle = Math.atan2(gradientX, -gradientY);
@@ -48,7 +48,7 @@ function traceStroke(reference, start, radius, defaultAngle) {
   const color = readColor(reference, start.x, start.y);
   const points = [];
   let { x, y } = start;
-  let angle = findStrokeAngle(reference, x, y, radius, defaultAngle) + start.turn;
+  let angle = findStrokeAngle(reference, x, y, radius, defaultAngle) + start.angleOffset;
   for (let length = 0; length < radius * STROKE_LENGTH_IN_RADII; length += STAMP_SPACING) {
     const drift = measureDifference(color, readColor(reference, x, y));
     if (length > 1.5 * radius && drift > MAX_COLOR_DRIFT) break;
@@ -91,10 +91,10 @@ function paintLayer(canvas, reference, { radius, tolerance }, strokeAngle) {
     const [x, y] = [getRandom(0, canvas.width), getRandom(0, canvas.height)];
     const color = readColor(reference, x, y);
     if (measureDifference(color, readColor(canvas, x, y)) < tolerance) continue;
-    const turn = getRandom() < 0.5 ? 0 : Math.PI;
+    const angleOffset = getRandom() < 0.5 ? 0 : Math.PI;
     const points = traceStroke(
       reference,
-      { x, y, turn },
+      { x, y, angleOffset },
       radius,
       strokeAngle + getRandom(-0.4, 0.4),
     );

@@ -1,7 +1,8 @@
 // Still-life objects as signed distance functions. y is up, z points away, the table top is y = 0.
 // A solid is `{ getDistance(x, y, z), getColor(x, y, z), gloss }`.
+import { lerp } from 'culori/fn';
 import { parseColor } from './colors';
-import { mixNumbers, mixVectors, sampleFractalNoise, sampleNoise, smoothStep } from './noise';
+import { mixVectors, sampleFractalNoise, sampleNoise, smoothStep } from './noise';
 
 const TABLE_FRONT_Z = -1.55;
 const WALL_Z = 1.7;
@@ -86,9 +87,9 @@ export function createJug({ glazeHex, clayHex }) {
   const [glaze, clay] = [glazeHex, clayHex].map(parseColor);
   return {
     getDistance(x, y, z) {
-      const bellyRadius = mixNumbers(0.5, 0.9, Math.sin(Math.min(1.57, 1.65 * y)));
+      const bellyRadius = lerp(0.5, 0.9, Math.sin(Math.min(1.57, 1.65 * y)));
       const lipRadius = (0.1 + 0.22 * smoothStep(-0.2, -0.75, x)) * smoothStep(2, 2.7, y);
-      const radius = mixNumbers(bellyRadius, 0.43, smoothStep(0.95, 2, y)) + 1.3 * lipRadius;
+      const radius = lerp(bellyRadius, 0.43, smoothStep(0.95, 2, y)) + 1.3 * lipRadius;
       const body = Math.max(0.7 * Math.abs(getLength(x, z) - radius) - 0.03, y - 2.5 + 0.1 * x);
       const ring = getLength(x - 0.72 - 0.1 * (y - 1.6), (y - 1.6) * 0.9) - 0.54;
       const handle = Math.max(getLength(ring, 0.7 * z) - 0.075, radius - getLength(x, z));

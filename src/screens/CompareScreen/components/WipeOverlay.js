@@ -1,6 +1,7 @@
 // Lays the first picture over the second, up to a divider that the painter drags.
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { clamp } from 'react-native-reanimated';
 import { getAdjustableProps } from '../../../components/getAdjustableProps';
 import { HorizontalDragArea } from '../../../components/HorizontalDragArea';
 import { Icon } from '../../../components/Icon';
@@ -8,7 +9,7 @@ import { colors, MIN_TOUCH_SIZE, radii } from '../../../constants/theme';
 import { SideDrawing } from './SideDrawing';
 
 const SCREEN_READER_STEP = 0.1;
-const OUTLINE = '0 0 3px rgba(0, 0, 0, 0.7)';
+const OUTLINE_SHADOW = '0 0 3px rgba(0, 0, 0, 0.7)';
 
 export function WipeOverlay({ sides: [firstSide, secondSide] }) {
   const [fraction, setFraction] = useState(0.5);
@@ -30,7 +31,7 @@ export function WipeOverlay({ sides: [firstSide, secondSide] }) {
               label: 'Wipe position',
               percentage: fraction * 100,
               onStep: (direction) =>
-                setFraction(Math.min(1, Math.max(0, fraction + direction * SCREEN_READER_STEP))),
+                setFraction(clamp(fraction + direction * SCREEN_READER_STEP, 0, 1)),
             })}
           >
             <Icon name="code" size={20} />
@@ -52,7 +53,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     backgroundColor: colors.card,
-    boxShadow: OUTLINE,
+    boxShadow: OUTLINE_SHADOW,
   },
   handle: {
     width: MIN_TOUCH_SIZE,
@@ -61,6 +62,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radii.round,
     backgroundColor: colors.card,
-    boxShadow: OUTLINE,
+    boxShadow: OUTLINE_SHADOW,
   },
 });
