@@ -2,15 +2,16 @@
 import { randomUUID } from 'node:crypto';
 
 import { convertToSrgb } from '../../dev/browser/convertToSrgb';
+import { createManipulator } from '../../src/services/createManipulator';
 import { loadNodeSkia, readFontBytes } from '../skia/loadNodeRenderer';
-import { createNodeManipulator } from './nodeManipulator';
+import { createSharpImageManipulator } from './sharpImageManipulator';
 
 export async function createNodeServices({ files }) {
   return {
     convertToSrgb,
     createId: randomUUID,
     files,
-    manipulator: createNodeManipulator(files),
+    manipulator: createManipulator(createSharpImageManipulator(files)),
     readFontBytes,
     skia: await loadNodeSkia(),
   };

@@ -7,7 +7,8 @@ import path from 'node:path';
 import sirv from 'sirv';
 
 /** Resolves with `{ url, close() }`. `PREVIEW_DIRECTORY` selects an export other than dev/dist. */
-export async function servePreview(directory = process.env.PREVIEW_DIRECTORY ?? 'dev/dist') {
+export async function servePreview() {
+  const directory = process.env.PREVIEW_DIRECTORY ?? 'dev/dist';
   if (!existsSync(path.join(directory, 'index.html'))) {
     throw new Error(`${directory} holds no preview. Run "npm run export-preview" first.`);
   }

@@ -4,10 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../constants/theme';
 import { useHasLargeText } from '../hooks/useHasLargeText';
 
-export function ButtonRow({ children, style }) {
+export function ButtonRow({ children }) {
   const isStacked = useHasLargeText();
   return (
-    <View style={[styles.container, !isStacked && styles.row, style]}>
+    <View style={[styles.container, !isStacked && styles.row]}>
       {Children.map(
         children,
         (button) => button && <View style={!isStacked && styles.cell}>{button}</View>,

@@ -2,6 +2,6 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { colors } from '../constants/theme';
 
-export function Icon({ name, size = 22, color = colors.text, style }) {
-  return <Ionicons aria-hidden name={name} size={size} color={color} style={style} />;
+export function Icon({ name, size = 22, color = colors.text }) {
+  return <Ionicons aria-hidden name={name} size={size} color={color} />;
 }

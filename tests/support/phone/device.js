@@ -23,11 +23,8 @@ function createInitialState() {
     sharedImages: [],
 
     clipboardText: '',
-    // The names of the expo-haptics functions called.
-    haptics: [],
     keepAwakeTags: new Set(),
     settingsOpenCount: 0,
-    appExitCount: 0,
     // The URL of each fetch, XMLHttpRequest and WebSocket. All of them fail.
     networkRequests: [],
     // Manipulator contexts and images that have not been released.

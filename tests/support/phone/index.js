@@ -4,4 +4,4 @@ export { device } from './device';
 export { clearFileSystem, listFileUris, readFileBytes } from './native/fileSystem';
 export { setWindowSize } from './native/layout';
 export { readDrawing, waitForDrawing, waitForNextFrame } from './readDrawing';
-export { addStudy, renderApp } from './renderApp';
+export { renderApp } from './renderApp';

@@ -10,7 +10,7 @@ import { drawLandscape } from '../inputImages';
 import { createPickerAsset } from './native/imagePicker';
 
 /** Stores a study of the file `image` without the UI, and resolves with its ID. */
-export async function addStudy(store, { name, image }) {
+async function addStudy(store, { name, image }) {
   const pickedImage = await createPickerAsset(await (image ?? drawLandscape()));
   const studyId = await store.createStudy({ pickedImage, source: 'library', crop: null });
   if (name) await store.renameStudy(studyId, name);

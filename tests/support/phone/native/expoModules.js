@@ -50,7 +50,7 @@ const clipboardModule = {
 const hapticsModule = Object.fromEntries(
   ['impactAsync', 'notificationAsync', 'selectionAsync'].map((functionName) => [
     functionName,
-    async () => void device.haptics.push(functionName),
+    async () => {},
   ]),
 );
 

@@ -36,7 +36,5 @@ export function installReactNativeModules() {
     device.settingsOpenCount += 1;
   });
 
-  BackHandler.exitApp = () => {
-    device.appExitCount += 1;
-  };
+  BackHandler.exitApp = () => {};
 }
