@@ -5,7 +5,7 @@ import { PROPERTY_OPTIONS } from '../../tests/support/pixelSamples';
 import { sumValues } from './arithmetic';
 import { roundPercentages } from './roundPercentages';
 
-test('gives the spare points to the largest remainders', () => {
+test('gives the remaining points to the largest remainders', () => {
   expect(roundPercentages([0.604, 0.127, 0.269])).toEqual([60, 13, 27]);
 });
 

@@ -2,6 +2,7 @@
 import { StyleSheet, View } from 'react-native';
 import { colors, radii } from '../constants/theme';
 
+/** @param fraction from 0 to 1 */
 export function MeterBar({ fraction, style }) {
   return (
     <View aria-hidden style={[styles.track, style]}>

@@ -7,8 +7,8 @@ import { Icon } from './Icon';
 import { ScrollContent } from './ScrollContent';
 
 /**
- * @param icon an Ionicons name, or
- * @param illustration an element shown in its stead
+ * @param icon an Ionicons name
+ * @param illustration an element that replaces the icon
  * @param children the actions, stacked
  */
 export function StatusMessage({ icon, illustration, title, detail, children }) {

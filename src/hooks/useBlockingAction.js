@@ -1,4 +1,4 @@
-// `useAsyncAction` for work that holds the thread: it starts once the busy state is on screen.
+// `useAsyncAction` for work that blocks the thread: it starts once the busy state is on screen.
 import { useIsMounted } from '@legendapp/state/react';
 import { useAsyncAction } from './useAsyncAction';
 

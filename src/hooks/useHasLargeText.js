@@ -1,4 +1,4 @@
-// Whether the system text is so large that a row has to give its whole width to the words.
+// Whether the system font scale is so large that a row needs its whole width for text.
 import { useWindowDimensions } from 'react-native';
 
 const MAX_REGULAR_FONT_SCALE = 1.3;

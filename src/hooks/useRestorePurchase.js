@@ -1,4 +1,4 @@
-// Restores a purchase and words the outcome.
+// Restores a purchase and maps the outcome to a message.
 import { useState } from 'react';
 import { getErrorMessage } from '../content/errorMessages';
 import { useAsyncAction } from './useAsyncAction';

@@ -1,3 +1,4 @@
+// The privacy text, the storage figure and a failed restore.
 import { screen } from '@testing-library/react-native';
 
 import { pressControl, renderApp } from '../../tests/support/phone';

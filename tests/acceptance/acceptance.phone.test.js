@@ -1,4 +1,4 @@
-// The specification's twelve acceptance checks, through the UI, on the real phone adapters.
+// The twelve acceptance checks, through the UI, on the real phone adapters.
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 

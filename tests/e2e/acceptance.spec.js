@@ -1,4 +1,4 @@
-// The specification's twelve acceptance checks in Chromium, with pixels read from screenshots.
+// The twelve acceptance checks in Chromium, with pixels read from screenshots.
 import { expect } from '@playwright/test';
 
 import {

@@ -1,4 +1,4 @@
-// The development controls that the README sends a newcomer to.
+// The developer tools: loading the sample studies and switching the fake store.
 import { expect } from '@playwright/test';
 
 import { openStudy, pressControl } from '../../scripts/preview';

@@ -1,4 +1,4 @@
-// Steps that the tests of the Study screen and its neighbors share.
+// Steps that screen tests share: opening a study, dragging, and screen reader adjustments.
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';

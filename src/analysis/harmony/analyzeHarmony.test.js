@@ -64,12 +64,12 @@ test('colors that are all under chroma 8 are monochromatic, even with opposite t
   });
 });
 
-test('a large blue-gray answers muted earth colors', () => {
+test('a large blue-gray counts as a hue beside muted earth colors', () => {
   const { harmonyType } = analyzeColors({ '#A9B6BF': 0.5, '#9B8768': 0.3, '#6B4F2E': 0.2 });
   expect(harmonyType).toBe('complementary');
 });
 
-test('the same blue-gray is only a ground for a vivid color', () => {
+test('the same blue-gray counts as gray beside a vivid color', () => {
   expect(analyzeColors({ '#A9B6BF': 0.7, '#F0300A': 0.3 }).harmonyType).toBe('monochromatic');
 });
 

@@ -10,7 +10,7 @@ const createTemperatures = (warm, cool) => ({
   temperatureFractions: { warm, cool, neutral: 1 - warm - cool },
 });
 
-function findPatternsOf(...overrides) {
+function findTestPatterns(...overrides) {
   return findPatterns(
     overrides.map((override, index) => ({
       id: index,
@@ -34,11 +34,13 @@ function listStudyIds(patterns, topic) {
 
 describe('findPatterns', () => {
   test('counts only analysed studies', () => {
-    expect(findPatternsOf({}, { status: 'failed', temperatureFractions: null }).studyCount).toBe(1);
+    expect(findTestPatterns({}, { status: 'failed', temperatureFractions: null }).studyCount).toBe(
+      1,
+    );
   });
 
   test('keeps the value keys in order, empty ones too', () => {
-    const patterns = findPatternsOf({ valueKey: 'high' }, {}, { valueKey: 'high' });
+    const patterns = findTestPatterns({ valueKey: 'high' }, {}, { valueKey: 'high' });
     expect(listStudyIds(patterns, 'valueKey')).toEqual([
       ['low', [1]],
       ['middle', []],
@@ -47,7 +49,7 @@ describe('findPatterns', () => {
   });
 
   test('calls a study mostly warm, neutral or cool only above half of its area', () => {
-    const patterns = findPatternsOf(
+    const patterns = findTestPatterns(
       createTemperatures(0.51, 0.4),
       createTemperatures(0.5, 0.3),
       createTemperatures(0, 0.9),
@@ -62,12 +64,12 @@ describe('findPatterns', () => {
   });
 
   test('averages the temperature fractions', () => {
-    const patterns = findPatternsOf(createTemperatures(1, 0), createTemperatures(0, 0.5));
+    const patterns = findTestPatterns(createTemperatures(1, 0), createTemperatures(0, 0.5));
     expect(patterns.meanTemperatureFractions).toEqual({ warm: 0.5, neutral: 0.25, cool: 0.25 });
   });
 
   test('a pigment recurs across studies, not within one palette', () => {
-    const patterns = findPatternsOf(
+    const patterns = findTestPatterns(
       { palette: createPalette(FIRST_PIGMENT, FIRST_PIGMENT, SECOND_PIGMENT) },
       { palette: createPalette(SECOND_PIGMENT) },
     );
@@ -76,11 +78,11 @@ describe('findPatterns', () => {
 
   test('lists at most six pigments', () => {
     const palette = createPalette(...pigments.slice(0, 8));
-    expect(findPatternsOf({ palette }, { palette }).entriesByTopic.pigment).toHaveLength(6);
+    expect(findTestPatterns({ palette }, { palette }).entriesByTopic.pigment).toHaveLength(6);
   });
 
   test('ranks the guides by study count and omits unused ones', () => {
-    const patterns = findPatternsOf(
+    const patterns = findTestPatterns(
       { guideTypes: ['symmetry', 'lShape'] },
       { guideTypes: ['lShape'] },
     );
@@ -92,20 +94,20 @@ describe('findPatterns', () => {
 });
 
 describe('describeTopic', () => {
-  test('names the leader with its count', () => {
-    expect(describeTopic('valueKey', findPatternsOf({}, {}, { valueKey: 'high' }))).toBe(
+  test('names the top entry with its count', () => {
+    expect(describeTopic('valueKey', findTestPatterns({}, {}, { valueKey: 'high' }))).toBe(
       'You lean to low key pictures: 2 of your 3 studies.',
     );
   });
 
   test('says when every study agrees', () => {
-    expect(describeTopic('harmony', findPatternsOf({}, {}, {}))).toBe(
+    expect(describeTopic('harmony', findTestPatterns({}, {}, {}))).toBe(
       'Analogous is the closest harmony in all 3 studies.',
     );
   });
 
-  test('names no single leader in a tie', () => {
-    const patterns = findPatternsOf({}, { valueKey: 'middle' }, { valueKey: 'high' });
+  test('names no single top entry in a tie', () => {
+    const patterns = findTestPatterns({}, { valueKey: 'middle' }, { valueKey: 'high' });
     expect(describeTopic('valueKey', patterns)).toBe(
       'Low key, Middle key and High key share the lead, each in 1 of your 3 studies.',
     );
@@ -113,13 +115,13 @@ describe('describeTopic', () => {
 
   test('summarizes a tie of more than three', () => {
     const palette = createPalette(...pigments.slice(0, 4));
-    expect(describeTopic('pigment', findPatternsOf({ palette }, { palette }, {}))).toBe(
+    expect(describeTopic('pigment', findTestPatterns({ palette }, { palette }, {}))).toBe(
       'Several share the lead, each in 2 of your 3 studies.',
     );
   });
 
   test.each(['pigment', 'guide'])('says that no %s recurs', (topic) => {
-    expect(describeTopic(topic, findPatternsOf({}, {}, {}))).toMatch(/^No.* yet\.$/);
+    expect(describeTopic(topic, findTestPatterns({}, {}, {}))).toMatch(/^No.* yet\.$/);
   });
 
   test.each([
@@ -127,8 +129,8 @@ describe('describeTopic', () => {
     [0.1, 0.3, 'Cool outweighs warm across your pictures.'],
     [0.32, 0.3, 'Warm and cool are about in balance.'],
     [0.02, 0, 'Your pictures are almost entirely neutral.'],
-  ])('words %d warm and %d cool', (warm, cool, expectedSentence) => {
-    const patterns = findPatternsOf(createTemperatures(warm, cool));
+  ])('describes %d warm and %d cool', (warm, cool, expectedSentence) => {
+    const patterns = findTestPatterns(createTemperatures(warm, cool));
     expect(describeTopic('temperature', patterns)).toBe(expectedSentence);
   });
 });

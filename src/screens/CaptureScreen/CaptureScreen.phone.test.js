@@ -36,7 +36,7 @@ async function renderCropEditor() {
 }
 
 /** Resolves with the decoded working copy of the study that Analyse creates. */
-async function analyseCrop({ store }) {
+async function analyzeCrop({ store }) {
   await pressControl('Analyse');
   await screen.findByRole('button', { name: 'Export' });
   const { imageUri, release } = await store.openStudy(store.studies$.peek()[0].id);
@@ -70,7 +70,7 @@ describe('permission', () => {
     await screen.findByText('Camera access is off');
   }
 
-  test('a denial explains itself and opens the system settings', async () => {
+  test('a denial shows its message and opens the system settings', async () => {
     await renderDeniedCamera();
     await pressControl('Open Settings');
     await waitFor(() => expect(device.settingsOpenCount).toBe(1));
@@ -151,7 +151,7 @@ describe('picking', () => {
 describe('cropping', () => {
   test('one tap analyses the whole picture and leaves no cache file', async () => {
     const app = await renderCropEditor();
-    expect(await analyseCrop(app)).toMatchObject({ width: 160, height: 120 });
+    expect(await analyzeCrop(app)).toMatchObject({ width: 160, height: 120 });
     await waitFor(() => expect(listCacheFiles(app)).toEqual([]));
   });
 
@@ -181,7 +181,7 @@ describe('cropping', () => {
     await dragOnStage([0.125, 0.25], [0.7, 0]);
     await waitForEdge('Left edge', 70);
 
-    const image = await analyseCrop(app);
+    const image = await analyzeCrop(app);
     expect(image).toMatchObject({ width: 40, height: 60 });
     expect(readColorAt(image, { x: 0, y: 0 })).toEqual(BLUE);
   });
@@ -189,7 +189,7 @@ describe('cropping', () => {
   test('rotating turns the left of the picture to the top', async () => {
     const app = await renderCropEditor();
     await pressControl('Rotate clockwise');
-    const image = await analyseCrop(app);
+    const image = await analyzeCrop(app);
     expect(image).toMatchObject({ width: 120, height: 160 });
     expect(readColorAt(image, { x: 0.9, y: 0.1 })).toEqual(RED);
   });
@@ -199,7 +199,7 @@ describe('cropping', () => {
     await pressControl('5 by 4', 'radio');
     await pressControl('Make the frame portrait');
     expect(screen.getByRole('radio', { name: '4 by 5' })).toBeChecked();
-    expect(await analyseCrop(app)).toMatchObject({ width: 96, height: 120 });
+    expect(await analyzeCrop(app)).toMatchObject({ width: 96, height: 120 });
   });
 
   test('Reset undoes the ratio and the rotation', async () => {
@@ -207,14 +207,14 @@ describe('cropping', () => {
     await pressControl('1 by 1', 'radio');
     await pressControl('Rotate clockwise');
     await pressControl('Reset');
-    expect(await analyseCrop(app)).toMatchObject({ width: 160, height: 120 });
+    expect(await analyzeCrop(app)).toMatchObject({ width: 160, height: 120 });
   });
 
   test('a screen reader moves an edge', async () => {
     const app = await renderCropEditor();
     await adjustWithScreenReader('Left edge', 'increment');
     await adjustWithScreenReader('Bottom edge', 'decrement');
-    expect(await analyseCrop(app)).toMatchObject({ width: 152, height: 114 });
+    expect(await analyzeCrop(app)).toMatchObject({ width: 152, height: 114 });
   });
 });
 

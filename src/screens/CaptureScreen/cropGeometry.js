@@ -14,15 +14,15 @@ function clampValue(value, minimum, maximum) {
   return Math.min(Math.max(value, minimum), maximum);
 }
 
-/** Returns the handle's direction on one axis, or null if `position` is out of reach. */
+/** Returns the handle's direction on one axis, or null if `position` is beyond `HIT_DISTANCE`. */
 function findDirection(position, start, length) {
   'worklet';
   const offset = position - start;
   if (offset < -HIT_DISTANCE || offset > length + HIT_DISTANCE) return null;
   // The middle third always moves the frame, however small it is.
-  const innerReach = Math.min(HIT_DISTANCE, length / 3);
-  if (offset <= innerReach) return -1;
-  return offset >= length - innerReach ? 1 : 0;
+  const innerHitDistance = Math.min(HIT_DISTANCE, length / 3);
+  if (offset <= innerHitDistance) return -1;
+  return offset >= length - innerHitDistance ? 1 : 0;
 }
 
 /** Returns the handle under `point`, or null. `point` and `pictureRect` are in points. */

@@ -1,3 +1,4 @@
+// Listing, searching, renaming, deleting and selecting studies.
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { device, listFileUris, pressControl, renderApp } from '../../../tests/support/phone';
@@ -10,6 +11,11 @@ function listCardNames() {
     .queryAllByRole('button', { name: /, Today$/ })
     .map((card) => card.props['aria-label'] ?? card.props.accessibilityLabel)
     .map((label) => label.replace(', Today', ''));
+}
+
+async function enterSearchQuery(query) {
+  await pressControl('Search');
+  await fireEvent.changeText(await screen.findByLabelText('Search by name'), query);
 }
 
 async function openRenameDialog(name) {
@@ -43,26 +49,21 @@ describe('the grid', () => {
 });
 
 describe('search', () => {
-  async function searchFor(query) {
-    await pressControl('Search');
-    await fireEvent.changeText(await screen.findByLabelText('Search by name'), query);
-  }
-
   test('keeps the matching studies', async () => {
     await renderApp({ studies: TWO_STUDIES });
-    await searchFor('cafe');
+    await enterSearchQuery('cafe');
     await waitFor(() => expect(listCardNames()).toEqual(['Café terrace']));
   });
 
   test('says when nothing matches', async () => {
     await renderApp({ studies: TWO_STUDIES });
-    await searchFor('tulip');
+    await enterSearchQuery('tulip');
     expect(await screen.findByText('No matching studies')).toBeOnTheScreen();
   });
 
   test('shows every study again after Cancel', async () => {
     await renderApp({ studies: TWO_STUDIES });
-    await searchFor('tulip');
+    await enterSearchQuery('tulip');
     await pressControl('Cancel');
     await waitFor(() => expect(listCardNames()).toHaveLength(2));
   });
@@ -96,7 +97,7 @@ describe('renaming', () => {
 });
 
 describe('deleting', () => {
-  test('keeps the study when the question is cancelled', async () => {
+  test('keeps the study when the confirmation is cancelled', async () => {
     await renderApp({ studies: [{ name: 'Harbor' }] });
     await longPressStudy('Harbor');
     await pressControl('Delete');
@@ -126,8 +127,7 @@ describe('selecting two studies', () => {
 
   test('offers every study after a search', async () => {
     await renderApp({ studies: TWO_STUDIES });
-    await pressControl('Search');
-    await fireEvent.changeText(await screen.findByLabelText('Search by name'), 'harbor');
+    await enterSearchQuery('harbor');
     await longPressStudy('Harbor');
     await pressControl('Compare with…');
     expect(await screen.findByRole('checkbox', { name: 'Café terrace, Today' })).toBeOnTheScreen();
@@ -142,7 +142,7 @@ describe('selecting two studies', () => {
 });
 
 describe('a full free library', () => {
-  test('makes room through "Delete a study"', async () => {
+  test('frees a slot through "Delete a study"', async () => {
     await renderApp({ studyCount: 20 });
     await pressControl('Import');
     await pressControl('Delete a study');
@@ -166,7 +166,7 @@ describe('a full free library', () => {
   });
 });
 
-test('a damaged study explains itself', async () => {
+test('a damaged study shows its error message', async () => {
   const { services, restartApp } = await renderApp({ studies: [{ name: 'Harbor' }] });
   const recordUri = listFileUris(services.files.documentUri).find((uri) =>
     uri.endsWith('/study.json'),

@@ -1,3 +1,4 @@
+// Matching study names against a query.
 import { searchStudies } from './searchStudies';
 
 const STUDIES = ['Café Terrace', 'The Great Wave', '神奈川沖浪裏', 'Whistler’s Mother'].map(
@@ -11,8 +12,8 @@ test.each([
   ['matches words in any order', 'wave great', ['The Great Wave']],
   ['matches any script', '沖浪', ['神奈川沖浪裏']],
   ['treats straight and curly apostrophes alike', "whistler's", ['Whistler’s Mother']],
-  ['takes pattern characters literally', '.*', []],
-])('search %s', (description, query, expectedNames) => {
+  ['treats regular expression characters literally', '.*', []],
+])('search %s', (_, query, expectedNames) => {
   expect(searchStudies(STUDIES, query).map((study) => study.name)).toEqual(expectedNames);
 });
 

@@ -17,18 +17,18 @@ export function useLibraryState(compareWithId) {
   // null, or the text of the open search field.
   const [query, setQuery] = useState(null);
   // null, or `{ purpose: 'compare' | 'delete', ids }`.
-  const [ownSelection, setOwnSelection] = useState(null);
+  const [localSelection, setLocalSelection] = useState(null);
   // null, or `{ kind: 'actions' | 'rename' | 'delete', study }`, or `{ kind: 'limit', source }`.
   const [overlay, setOverlay] = useState(null);
 
   const selection = useMemo(
-    () => (compareWithId ? { purpose: 'compare', ids: [compareWithId] } : ownSelection),
-    [compareWithId, ownSelection],
+    () => (compareWithId ? { purpose: 'compare', ids: [compareWithId] } : localSelection),
+    [compareWithId, localSelection],
   );
   const setSelection = useCallback(
     (nextSelection) => {
       navigation.setParams({ compareWithId: undefined });
-      setOwnSelection(nextSelection);
+      setLocalSelection(nextSelection);
     },
     [navigation],
   );
@@ -91,7 +91,7 @@ export function useLibraryState(compareWithId) {
     overlay,
     setOverlay,
     startCapture,
-    upgradeThenCapture: (source) => openPaywall(() => startCapture(source)),
+    startCaptureAfterPurchase: (source) => openPaywall(() => startCapture(source)),
     showActions,
     openStudy,
     selectStudy,

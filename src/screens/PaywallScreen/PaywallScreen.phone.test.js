@@ -1,3 +1,4 @@
+// Purchasing and restoring Premium, with each outcome of the store.
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { createFakeBilling } from '../../../dev/fakeBilling';

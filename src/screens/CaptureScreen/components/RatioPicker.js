@@ -9,6 +9,10 @@ import { CROP_RATIOS, getRatioSides } from '../cropState';
 
 const GLYPH_BOUNDS = { width: 24, height: 24 };
 
+/**
+ * @param state the result of `createCropState` or of a transition
+ * @param onSelect receives an entry of `CROP_RATIOS`
+ */
 export function RatioPicker({ state, onSelect }) {
   return (
     <ScrollView

@@ -24,6 +24,10 @@ function measurePictureHeight(sides, columnCount, windowSize) {
   return Math.round(Math.max(MIN_PICTURE_HEIGHT, ...heights));
 }
 
+/**
+ * @param sides the result of `createSides`
+ * @param onReplaceStudy receives 0 or 1
+ */
 export function CompareStage({ sides, isWipe, onReplaceStudy }) {
   const height = measurePictureHeight(sides, isWipe ? 1 : 2, useWindowDimensions());
   return (

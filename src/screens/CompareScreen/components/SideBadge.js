@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { colors, radii } from '../../../constants/theme';
 
+/** @param index 0 or 1 */
 export function SideBadge({ index }) {
   return (
     <View aria-hidden style={styles.badge}>

@@ -9,6 +9,10 @@ import { colors, spacing } from '../../../constants/theme';
 import { useHasLargeText } from '../../../hooks/useHasLargeText';
 import { Lesson } from './Lesson';
 
+/**
+ * @param entry an entry of `LEARN_SECTIONS`
+ * @param onOpenLayout receives each layout event while `isOpen`
+ */
 export function LessonCard({ entry, isOpen, onToggle, onOpenLayout }) {
   const hasLargeText = useHasLargeText();
   return (

@@ -13,7 +13,7 @@ export function LibraryOverlay({ library }) {
     setOverlay(null);
   }
 
-  function closeBefore(action) {
+  function createClosingHandler(action) {
     return () => {
       closeOverlay();
       action();
@@ -27,15 +27,15 @@ export function LibraryOverlay({ library }) {
       return (
         <DeleteDialog
           study={study}
-          onDeleted={closeBefore(() => setSelection(null))}
+          onDeleted={createClosingHandler(() => setSelection(null))}
           onClose={closeOverlay}
         />
       );
     case 'limit':
       return (
         <StudyLimitSheet
-          onDelete={closeBefore(() => setSelection({ purpose: 'delete', ids: [] }))}
-          onUpgrade={closeBefore(() => library.upgradeThenCapture(overlay.source))}
+          onDelete={createClosingHandler(() => setSelection({ purpose: 'delete', ids: [] }))}
+          onUpgrade={createClosingHandler(() => library.startCaptureAfterPurchase(overlay.source))}
           onClose={closeOverlay}
         />
       );
@@ -43,11 +43,11 @@ export function LibraryOverlay({ library }) {
       return (
         <StudyActionsSheet
           study={study}
-          onRetry={closeBefore(() => library.openStudy(study))}
+          onRetry={createClosingHandler(() => library.openStudy(study))}
           onRename={() => setOverlay({ kind: 'rename', study })}
           onCompare={
             library.canCompare &&
-            closeBefore(() => setSelection({ purpose: 'compare', ids: [study.id] }))
+            createClosingHandler(() => setSelection({ purpose: 'compare', ids: [study.id] }))
           }
           onDelete={() => setOverlay({ kind: 'delete', study })}
           onClose={closeOverlay}

@@ -11,6 +11,7 @@ function getInstruction({ purpose, ids }) {
   return ids.length === 0 ? 'Choose two studies' : 'Choose the second study';
 }
 
+/** @param selection `{ purpose: 'compare' | 'delete', ids }` */
 export function SelectionHeader({ selection, onCancel }) {
   const instruction = getInstruction(selection);
   useBackDismissal(onCancel);

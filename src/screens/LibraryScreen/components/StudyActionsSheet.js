@@ -7,7 +7,7 @@ import { getErrorMessage } from '../../../content/errorMessages';
 
 const ERROR_CODE_BY_STATUS = { damaged: 'damagedStudy', newerFormat: 'newerFormat' };
 
-/** @param onCompare omitted when there is no second study */
+/** @param onCompare falsy when there is no second study */
 export function StudyActionsSheet({ study, onRetry, onRename, onCompare, onDelete, onClose }) {
   const errorCode = ERROR_CODE_BY_STATUS[study.status];
   return (

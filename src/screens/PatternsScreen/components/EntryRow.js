@@ -8,6 +8,7 @@ import { colors, spacing } from '../../../constants/theme';
 import { useHasLargeText } from '../../../hooks/useHasLargeText';
 import { EntrySymbol } from './EntrySymbol';
 
+/** @param entry as `TopicCard` builds it; `fraction` is its part of all analysed studies, 0-1 */
 export function EntryRow({ topic, entry: { id, label, studies, fraction, touchableProps } }) {
   const hasLargeText = useHasLargeText();
   return (

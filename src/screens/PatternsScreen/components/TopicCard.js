@@ -15,6 +15,10 @@ import { EntryRow } from './EntryRow';
 import { TemperatureBalance } from './TemperatureBalance';
 import { ValueKeyChart } from './ValueKeyChart';
 
+/**
+ * @param topic a key of `PATTERN_TOPICS`
+ * @param patterns the result of `findPatterns`
+ */
 export function TopicCard({ topic, patterns }) {
   const navigation = useNavigation();
   const hasLargeText = useHasLargeText();

@@ -10,6 +10,7 @@ const MAX_COLUMN_HEIGHT = 104;
 const MIN_COLUMN_HEIGHT = 3;
 const MAX_THUMBNAIL_COUNT = 3;
 
+/** @param entries one for each value key, shaped like the `entry` of `EntryRow` */
 export function ValueKeyChart({ entries }) {
   const topFraction = Math.max(...entries.map((entry) => entry.fraction));
   return (
