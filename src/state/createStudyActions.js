@@ -82,12 +82,14 @@ export function createStudyActions(context, library, isPremium$) {
   }
 
   return {
+    /** Removes `request.previewFile` whatever the outcome, so a second attempt must omit it. */
     createStudy: (request) =>
       enqueueCreation(async () => {
         let isRetryable = false;
         try {
           return await addStudy(request);
-        } catch (error) {
+        } catch (cause) {
+          const error = request.signal?.aborted ? cause : convertToStudyError(cause);
           isRetryable =
             RETRYABLE_ERROR_CODES.includes(error.code) &&
             !error.studyId &&
@@ -95,6 +97,7 @@ export function createStudyActions(context, library, isPremium$) {
           throw error;
         } finally {
           if (!isRetryable) discardFile(files, request.pickedImage.uri);
+          if (request.previewFile) discardFile(files, request.previewFile.uri);
         }
       }),
 
@@ -154,6 +157,12 @@ export function createStudyActions(context, library, isPremium$) {
         () => {},
       ),
   };
+}
+
+/** An unexpected failure must be retryable: a camera photo has no copy besides the picked file. */
+function convertToStudyError(cause) {
+  if (cause instanceof StudyError) return cause;
+  return new StudyError('analysisFailed', `The import failed: ${cause.message}`, { cause });
 }
 
 function rejectMissingStudy(studyId) {

@@ -18,6 +18,7 @@ import {
 } from '../../tests/support/storeHarness';
 import { analyzeImage } from '../analysis/analyzeImage';
 import { decodeImage } from '../rendering/decodeImage';
+import { createCropPreview } from '../studies/workingCopy';
 
 jest.mock('../analysis/analyzeImage', () => {
   const actual = jest.requireActual('../analysis/analyzeImage');
@@ -143,6 +144,54 @@ describe('createStudy', () => {
       () => expect([...listAllFiles(), ...store.studies$.peek()]).toEqual([]),
     );
     expect(stepCount).toBeGreaterThan(10);
+  });
+
+  test('keeps the picked file after an unexpected failure, for another attempt', async () => {
+    const pickedImage = await pickImage(files);
+    jest
+      .spyOn(store.services.manipulator, 'renderImage')
+      .mockRejectedValueOnce(new TypeError('No GPU context.'));
+    const error = await importStudy(store, { pickedImage }).catch((failure) => failure);
+    expect([error.code, error.studyId]).toEqual(['analysisFailed', undefined]);
+    expect(listAllFiles()).toHaveLength(1);
+
+    await importStudy(store, { pickedImage });
+    expect(listStatuses(store)).toEqual(['ready']);
+  });
+
+  describe('with a crop preview', () => {
+    const HALF_CROP = { quarterTurns: 0, rect: { x: 0, y: 0, width: 0.5, height: 1 } };
+
+    async function createPreviewRequest() {
+      const pickedImage = await pickImage(files);
+      return { pickedImage, previewFile: (await createCropPreview(store, pickedImage)).file };
+    }
+
+    test('stores the preview of an uncropped image, without decoding the source again', async () => {
+      const request = await createPreviewRequest();
+      const previewBytes = await files.readBytes(request.previewFile.uri);
+      const renderImage = jest.spyOn(store.services.manipulator, 'renderImage');
+      const studyId = await importStudy(store, request);
+      expect(renderImage.mock.calls.map(([uri]) => uri)).toEqual([request.previewFile.uri]);
+      expect(await files.readBytes(`${getStudyUri(files, studyId)}image.png`)).toEqual(
+        previewBytes,
+      );
+    });
+
+    test('takes a crop from the source and removes the preview', async () => {
+      const studyId = await importStudy(store, {
+        ...(await createPreviewRequest()),
+        crop: HALF_CROP,
+      });
+      expect(findSummary(store, studyId).width).toBe(IMAGE_SIZE.width / 2);
+      expect(files.listFilePaths(files.cacheUri)).toEqual([]);
+    });
+
+    test('leaves nothing when cancelled before the first step', async () => {
+      const request = { ...(await createPreviewRequest()), signal: AbortSignal.abort() };
+      await expect(importStudy(store, request)).rejects.toMatchObject({ name: 'AbortError' });
+      expect(listAllFiles()).toEqual([]);
+    });
   });
 
   test('leaves nothing of an unreadable file', async () => {

@@ -85,10 +85,10 @@ async function storeAndAnalyze(context, location, study, workingCopy, { signal, 
  * with `{ study, analysisError }` for a study stored as failed. A rejection leaves no file.
  */
 export async function createStudy(context, location, request) {
-  const { pickedImage, source, crop, signal, onProgress } = request;
+  const { source, signal, onProgress } = request;
   const { files } = context.services;
   signal?.throwIfAborted();
-  const workingCopy = await createWorkingCopy(context, { pickedImage, crop });
+  const workingCopy = await createWorkingCopy(context, request);
   try {
     signal?.throwIfAborted();
     onProgress?.(WORKING_COPY_PROGRESS);

@@ -38,12 +38,13 @@ const SOURCES = {
 export default function CaptureScreen({ navigation, route }) {
   const { services } = useStore();
   const { source, pickedImage, isDenied, error: pickError, startPick } = useImagePick(route.params);
-  const { preview, error: previewError, claimPickedFile } = useCropPreview(pickedImage);
+  const { preview, error: previewError, claimFiles } = useCropPreview(pickedImage);
   const error = pickError ?? previewError;
   const texts = SOURCES[source];
 
   function confirmCrop(crop) {
-    if (claimPickedFile()) navigation.replace('Analysing', { pickedImage, source, crop });
+    if (!claimFiles()) return;
+    navigation.replace('Analysing', { pickedImage, previewFile: preview.file, source, crop });
   }
 
   if (preview) return <CropEditor preview={preview} onConfirm={confirmCrop} />;

@@ -5,8 +5,8 @@ import { discardFile } from '../../studies/temporaryFiles';
 import { createCropPreview } from '../../studies/workingCopy';
 
 /**
- * Returns `preview` or `error` (neither while it works), and `claimPickedFile()`. That returns
- * true on its first call only, and makes the caller responsible for removing the picked file.
+ * Returns `preview` or `error` (neither while it works), and `claimFiles()`. That returns true on
+ * its first call only, and makes the caller responsible for the picked file and `preview.file`.
  */
 export function useCropPreview(pickedImage) {
   const store = useStore();
@@ -28,19 +28,19 @@ export function useCropPreview(pickedImage) {
     return () => {
       isCurrent = false;
       preparation.then(({ preview }) => {
-        if (!preview) return;
+        if (!preview || isClaimedRef.current) return;
         preview.remove();
-        if (!isClaimedRef.current) discardFile(files, pickedImage.uri);
+        discardFile(files, pickedImage.uri);
       });
     };
   }, [store, pickedImage]);
 
-  function claimPickedFile() {
+  function claimFiles() {
     const isFirstClaim = !isClaimedRef.current;
     isClaimedRef.current = true;
     return isFirstClaim;
   }
 
   const { preview, error } = result.pickedImage === pickedImage ? result : {};
-  return { preview, error, claimPickedFile };
+  return { preview, error, claimFiles };
 }

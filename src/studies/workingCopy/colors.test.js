@@ -61,6 +61,17 @@ test.each(['jpeg', 'png'])('stores a Display P3 %s as sRGB values', async (forma
   }
 });
 
+test('converts the crop preview of a Display P3 photo when it reuses that file', async () => {
+  const context = await createImportContext();
+  const sourceBytes = await createFlatImage(RED).withIccProfile('p3').jpeg().toBuffer();
+  const pickedImage = await pickFile(context, sourceBytes);
+  const { file: previewFile } = await createCropPreview(context, pickedImage);
+  const { imageUri } = await createWorkingCopy(context, { pickedImage, crop: null, previewFile });
+  const bytes = await context.services.files.readBytes(imageUri);
+  const storedPixels = await sharp(bytes, { ignoreIcc: true }).raw().toBuffer();
+  expect(measureColorDifference(RED, storedPixels)).toBeLessThanOrEqual(3);
+});
+
 test('takes the first frame of an animated GIF', async () => {
   const frames = await Promise.all(
     [RED, WHITE].map((rgb) => createFlatImage(rgb).png().toBuffer()),
