@@ -1,13 +1,12 @@
 // Runs the analysis without blocking the event loop, with progress and cancellation.
 import { runAnalysisStages, STAGE_COUNT } from './runAnalysisStages';
+import { yieldToEventLoop } from './yieldToEventLoop';
 
 /** Increase this when results change; a study with an older version is analyzed again. */
 export const ANALYSIS_VERSION = 1;
 
 // A timer can cost a whole frame in React Native, so short stages share one time slice.
 const TIME_SLICE_MS = 20;
-
-const yieldToEventLoop = () => new Promise((resolve) => setTimeout(resolve, 0));
 
 /**
  * `input` is `{ samplePixels, grid }`, both RGBA. Resolves with the object that `analysisSchema`

@@ -9,6 +9,9 @@ import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
 import { getBounds } from '../rendering/sizes';
 import { withDisposal } from '../rendering/withDisposal';
 
+// Longer than a screen transition.
+const DEFERRAL_MS = 500;
+
 function recordPicture(draw, size) {
   return withDisposal((track) => {
     const recorder = track(Skia.PictureRecorder());
@@ -66,21 +69,39 @@ function observePerFrame(callback) {
   };
 }
 
+function useIsCanvasMounted(isDeferred) {
+  const [hasDeferralElapsed, setHasDeferralElapsed] = useState(false);
+  useEffect(() => {
+    if (!isDeferred) return undefined;
+    const timerId = setTimeout(() => setHasDeferralElapsed(true), DEFERRAL_MS);
+    return () => clearTimeout(timerId);
+  }, [isDeferred]);
+  return !isDeferred || hasDeferralElapsed;
+}
+
 /**
  * - draw(canvas, { width, height }): draws in points; memoize it. It runs again when the size
  *   changes, or a Legend-State observable that it read with `get()`.
  * - accessibilityLabel: describes the drawing. Without one, the drawing is decorative.
+ * - isDeferred: for a drawing below the fold. It keeps its space, but its GPU surface and shaders
+ *   are created after the screen has appeared.
  * - Other props, such as `style` and `testID`, go to the containing view.
  */
-export const SkiaDrawing = memo(function SkiaDrawing({ draw, accessibilityLabel, ...viewProps }) {
+export const SkiaDrawing = memo(function SkiaDrawing({
+  draw,
+  accessibilityLabel,
+  isDeferred,
+  ...viewProps
+}) {
+  const isCanvasMounted = useIsCanvasMounted(isDeferred);
   const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
   const sharedPicture = useSharedValue(EMPTY_PICTURE);
   const [setPicture] = useState(() => createPictureSetter(sharedPicture));
 
   useEffect(() => {
-    if (width === 0 || height === 0) return undefined;
+    if (!isCanvasMounted || width === 0 || height === 0) return undefined;
     return observePerFrame(() => setPicture(recordPicture(draw, { width, height })));
-  }, [draw, width, height, setPicture]);
+  }, [draw, isCanvasMounted, width, height, setPicture]);
 
   useEffect(() => () => setPicture(EMPTY_PICTURE), [setPicture]);
 
@@ -90,9 +111,11 @@ export const SkiaDrawing = memo(function SkiaDrawing({ draw, accessibilityLabel,
       {...(accessibilityLabel && { accessible: true, role: 'img', accessibilityLabel })}
       onLayout={(event) => setSize(event.nativeEvent.layout)}
     >
-      <Canvas colorSpace="srgb" style={styles.canvas}>
-        <Picture picture={sharedPicture} />
-      </Canvas>
+      {isCanvasMounted && (
+        <Canvas colorSpace="srgb" style={styles.canvas}>
+          <Picture picture={sharedPicture} />
+        </Canvas>
+      )}
     </View>
   );
 });

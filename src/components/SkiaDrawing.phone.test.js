@@ -35,6 +35,13 @@ test('draws at the size of its layout', async () => {
   expect(draw.mock.calls.map(([, size]) => size)).toEqual([SIZE]);
 });
 
+test('a deferred drawing is accessible at once and draws later', async () => {
+  const draw = jest.fn((canvas) => canvas.drawColor(Skia.Color('red')));
+  await render(<SkiaDrawing isDeferred draw={draw} style={SIZE} accessibilityLabel="Swatch" />);
+  expect(screen.getByRole('img', { name: 'Swatch' })).toBeEmptyElement();
+  await waitFor(() => expect(readColor()).toEqual([255, 0, 0]));
+});
+
 test('follows an observable without a React render', async () => {
   const { color$, onRender } = await renderDrawing();
   onRender.mockClear();

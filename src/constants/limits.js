@@ -1,7 +1,7 @@
 // Sizes and counts. Every `_EDGE` is a long edge in pixels.
 
 export const WORKING_COPY_EDGE = 2048;
-export const MAP_EDGE = 256;
+export const MAP_EDGE = 128;
 export const GRID_EDGE = 256;
 export const FREE_EXPORT_EDGE = 1080;
 export const MAX_SAMPLE_PIXEL_COUNT = 40_000;

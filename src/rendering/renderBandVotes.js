@@ -58,12 +58,14 @@ function createThresholdMatrix(thresholds) {
 }
 
 function renderVoteImage(renderer, { mapImage, thresholds, sigma }) {
-  const { Skia, TileMode } = renderer.skia;
+  const { BlendMode, Skia, TileMode } = renderer.skia;
   return withDisposal((track) => {
     const colorFilter = track(Skia.ColorFilter.MakeMatrix(createThresholdMatrix(thresholds)));
     const thresholdFilter = track(Skia.ImageFilter.MakeColorFilter(colorFilter, null));
     const blurFilter = Skia.ImageFilter.MakeBlur(sigma, sigma, TileMode.Decal, thresholdFilter);
     const paint = track(Skia.Paint());
+    // The surface is new, and replacing its pixels is faster than blending with them.
+    paint.setBlendMode(BlendMode.Src);
     paint.setImageFilter(track(blurFilter));
     return renderToImage(renderer, getImageSize(mapImage), (canvas) =>
       canvas.drawImage(mapImage, 0, 0, paint),

@@ -1,5 +1,6 @@
 // Decodes a working copy and computes everything that is stored about it.
 import { analyzeImage } from '../analysis/analyzeImage';
+import { yieldToEventLoop } from '../analysis/yieldToEventLoop';
 import { decodeImage } from '../rendering/decodeImage';
 import { renderMaps } from '../rendering/renderMaps';
 import { readAnalysisInput } from '../rendering/samplePixels';
@@ -25,15 +26,22 @@ export async function decodeWorkingCopy({ services: { files }, renderer }, study
 
 /** Resolves with `{ analysis, maps }`. Rejects with an AbortError or with `analysisFailed`. */
 export async function analyzeWorkingCopy(renderer, image, { signal, onProgress } = {}) {
-  try {
+  async function waitForNextStep() {
+    await yieldToEventLoop();
     signal?.throwIfAborted();
+  }
+
+  try {
+    // The caller has just decoded `image`, which is itself a long step.
+    await waitForNextStep();
     const input = readAnalysisInput(renderer, image);
     onProgress?.(SAMPLED_PROGRESS);
+    await waitForNextStep();
     const analysis = await analyzeImage(input, {
       signal,
       onProgress: scaleProgress(onProgress, SAMPLED_PROGRESS, ANALYSED_PROGRESS),
     });
-    signal?.throwIfAborted();
+    await waitForNextStep();
     const maps = renderMaps(renderer, image, analysis);
     onProgress?.(1);
     return { analysis, maps };

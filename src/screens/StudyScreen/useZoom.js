@@ -1,6 +1,5 @@
 // Renders the current view to a file for the zoom viewer, and removes the file afterwards.
 import { useCallback, useEffect, useState } from 'react';
-import { yieldToEventLoop } from '../../analysis/yieldToEventLoop';
 import { getErrorMessage } from '../../content/errorMessages';
 import { useBlockingAction } from '../../hooks/useBlockingAction';
 import { useStore } from '../../hooks/useStore';
@@ -13,8 +12,6 @@ export function useZoom({ openedStudy, view$ }) {
   const [zoomFile, setZoomFile] = useState(null);
 
   const { runAction, isPending, error } = useBlockingAction(async () => {
-    // Drawing and encoding block the thread, so the busy state renders first.
-    await yieldToEventLoop();
     setZoomFile(await renderZoomFile(store, openedStudy, view$.peek()));
   });
   const closeZoom = useCallback(() => setZoomFile(null), []);

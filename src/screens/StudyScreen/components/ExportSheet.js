@@ -1,7 +1,6 @@
 // Previews an export, then saves it to the photo library or shares it.
 import { useCallback, useMemo, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { yieldToEventLoop } from '../../../analysis/yieldToEventLoop';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { ButtonRow } from '../../../components/ButtonRow';
@@ -57,8 +56,6 @@ export function ExportSheet({ name, studyState, onClose }) {
   );
 
   const { runAction, isPending, error } = useBlockingAction(async (chosenDestination) => {
-    // Drawing and encoding block the thread, so the busy state renders first.
-    await yieldToEventLoop();
     await exportStudy(store, openedStudy, { ...options, destination: chosenDestination });
     // The share sheet also resolves when it is cancelled, so only a save is confirmed.
     if (chosenDestination === 'photoLibrary') {
