@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 
 import { App } from '../src/App';
 import { createBrowserServices } from './browser/browserServices';
+import { keepCoveredScreensLaidOut } from './browser/keepCoveredScreensLaidOut';
 import { duplicateStudy } from './duplicateStudy';
 import { createFakeBilling } from './fakeBilling';
 import { DevPanel } from './panel/DevPanel';
@@ -20,6 +21,7 @@ function PreviewOverlay({ store, billing }) {
 }
 
 export async function createBrowserApp() {
+  keepCoveredScreensLaidOut();
   const billing = createFakeBilling();
   const services = await createBrowserServices({ billing });
 

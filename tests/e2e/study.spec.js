@@ -2,6 +2,7 @@
 import { expect } from '@playwright/test';
 
 import {
+  addStudyCopies,
   downloadExport,
   dragWithin,
   importImage,
@@ -141,3 +142,14 @@ for (const { tierName, isPremium, expectedSize } of [
     expect(getColors(listFlatColors(exportedImage))).toEqual(expectedColors);
   });
 }
+
+test('a large Library mounts no more cards while another screen covers it', async ({ page }) => {
+  await openNewStudy(page);
+  await addStudyCopies(page, 100);
+  await pressControl(page, 'Patterns');
+  await page.getByRole('button', { name: /^Low key/ }).waitFor();
+  // The list measures itself after a resize.
+  await page.setViewportSize({ width: 400, height: 844 });
+  await page.waitForTimeout(500);
+  expect(await page.locator('[aria-label^="Copy "]').count()).toBeLessThan(30);
+});
