@@ -3,6 +3,9 @@ import { renderToImage } from './renderToImage';
 import { getImageSize, getLongEdge, scaleSize } from './sizes';
 import { withDisposal } from './withDisposal';
 
+// A crop is often 2047 px, which would otherwise be resampled at four times the area of 2048 px.
+const OCTAVE_TOLERANCE = 0.002;
+
 /**
  * Returns a raster image of `size`, sampled bilinearly from the nearest of Skia's mipmaps, which are
  * fast box filters. The caller disposes it.
@@ -26,7 +29,7 @@ export function resampleImage(renderer, image, size) {
 export function downscaleImage(renderer, image, size) {
   const imageSize = getImageSize(image);
   const octaveCount = Math.log2(getLongEdge(imageSize) / getLongEdge(size));
-  const halvingCount = Math.max(0, Math.floor(octaveCount) - 1);
+  const halvingCount = Math.max(0, Math.floor(octaveCount + OCTAVE_TOLERANCE) - 1);
   const mipmapSize = scaleSize(imageSize, 2 ** -halvingCount, Math.floor);
   const multiple = 2 ** Math.ceil(octaveCount - halvingCount);
 

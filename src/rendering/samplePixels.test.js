@@ -62,7 +62,7 @@ describe('the grid', () => {
     expect(listFlatColors(grid, 0)).toEqual([{ rgb: [200, 90, 30], areaFraction: 1 }]);
   });
 
-  test.each([2048, 2000, 1531, 1024, 1010])('averages one-pixel stripes %i wide', (width) => {
+  test.each([2048, 2047, 2000, 1531, 1024, 1010])('averages one-pixel stripes %i wide', (width) => {
     const { grid } = readInput(createBitmap(width, 16, (x) => createGray(255 * (x % 2))));
     const middleGray = createBitmap(grid.width, grid.height, () => createGray(127));
     expect(measureMismatch(grid, middleGray, 12)).toBe(0);
@@ -75,14 +75,17 @@ describe('the grid', () => {
     expect(getMaxDifference(getPixel(grid, 10, 0), createGray(255 / 8))).toBeLessThan(2);
   });
 
-  test.each([2048, 1531, 700])('of a mirrored image %i wide is the mirrored grid', (width) => {
-    const { grid } = readInput(createBitmap(width, 21, getTexture));
-    const mirrored = readInput(
-      createBitmap(width, 21, (x, y) => getTexture(width - 1 - x, y)),
-    ).grid;
-    const expected = createBitmap(grid.width, grid.height, (x, y) =>
-      getPixel(grid, grid.width - 1 - x, y),
-    );
-    expect(getMaxDifference(mirrored.pixels, expected.pixels)).toBeLessThanOrEqual(3);
-  });
+  test.each([2048, 2047, 1531, 700])(
+    'of a mirrored image %i wide is the mirrored grid',
+    (width) => {
+      const { grid } = readInput(createBitmap(width, 21, getTexture));
+      const mirrored = readInput(
+        createBitmap(width, 21, (x, y) => getTexture(width - 1 - x, y)),
+      ).grid;
+      const expected = createBitmap(grid.width, grid.height, (x, y) =>
+        getPixel(grid, grid.width - 1 - x, y),
+      );
+      expect(getMaxDifference(mirrored.pixels, expected.pixels)).toBeLessThanOrEqual(3);
+    },
+  );
 });
