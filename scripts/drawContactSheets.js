@@ -7,16 +7,14 @@ import { analyzeImage } from '../src/analysis/analyzeImage';
 import { selectStrongGuides } from '../src/analysis/composition/selectStrongGuides';
 import { GUIDE_LABELS } from '../src/content/labels';
 import { createView } from '../src/rendering/createView';
-import { decodeImage } from '../src/rendering/decodeImage';
 import { drawStudyView } from '../src/rendering/drawStudyView';
 import { drawText } from '../src/rendering/drawText';
 import { fitRect } from '../src/rendering/fitRect';
 import { fillRect } from '../src/rendering/paints';
 import { createImageFromPixels } from '../src/rendering/pixels';
 import { renderToBytes } from '../src/rendering/renderToBytes';
-import { readAnalysisInput } from '../src/rendering/samplePixels';
 import { withDisposal } from '../src/rendering/withDisposal';
-import { readImageIndex } from './evaluation/imageSets';
+import { decodeAnalysisInput, readImageIndex } from './evaluation/imageSets';
 import { loadNodeRenderer } from './skia/loadNodeRenderer';
 
 const COLUMN_COUNT = 7;
@@ -68,9 +66,7 @@ async function drawContactSheets(imageDirectory, outputDirectory) {
   const renderer = await loadNodeRenderer();
   const studies = [];
   for (const { file, filePath } of readImageIndex(imageDirectory)) {
-    const input = withDisposal((track) =>
-      readAnalysisInput(renderer, track(decodeImage(renderer, readFileSync(filePath)))),
-    );
+    const input = decodeAnalysisInput(renderer, readFileSync(filePath));
     studies.push({ file, grid: input.grid, analysis: await analyzeImage(input, {}) });
   }
   const contrastCells = studies.map(({ file, grid, analysis }) => ({

@@ -13,7 +13,7 @@ export const FITTED_SEED_COUNT = 20;
 const SMALL_SET_SIZE = 100;
 const LABEL_WEIGHTS = {
   largeSet: { present: 2.3, absent: 1 },
-  smallSet: { present: 7, absent: 3 },
+  smallSet: { present: 8.5, absent: 3 },
   drawn: { present: 2, absent: 0.5, presentMargin: 1.3 },
 };
 

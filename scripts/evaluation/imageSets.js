@@ -21,16 +21,14 @@ export function readImageIndex(directory) {
   }));
 }
 
-export function decodeGrid(renderer, bytes) {
-  return withDisposal(
-    (track) => readAnalysisInput(renderer, track(decodeImage(renderer, bytes))).grid,
-  );
+export function decodeAnalysisInput(renderer, bytes) {
+  return withDisposal((track) => readAnalysisInput(renderer, track(decodeImage(renderer, bytes))));
 }
 
 /** Returns the entries of `readImageIndex`, each with the `candidates` of every guide. */
 export function loadImageSet(renderer, directory) {
   return readImageIndex(directory).map((entry) => ({
     ...entry,
-    candidates: detectCandidates(decodeGrid(renderer, readFileSync(entry.filePath))),
+    candidates: detectCandidates(decodeAnalysisInput(renderer, readFileSync(entry.filePath)).grid),
   }));
 }

@@ -4,7 +4,7 @@ import sharp from 'sharp';
 import { roundFraction } from '../../src/analysis/composition/math';
 import { GUIDE_TYPES } from '../../src/constants/identifiers';
 import { detectCandidates, scoreGuides } from './examples';
-import { decodeGrid } from './imageSets';
+import { decodeAnalysisInput } from './imageSets';
 
 const MAX_SCORE_CHANGE = 0.1;
 
@@ -20,7 +20,10 @@ export async function measureStability(renderer, examples, models) {
     const changes = [];
     for (const { filePath, candidates } of examples) {
       const variant = await createVariant(sharp(filePath));
-      const grid = decodeGrid(renderer, await variant.png({ compressionLevel: 1 }).toBuffer());
+      const { grid } = decodeAnalysisInput(
+        renderer,
+        await variant.png({ compressionLevel: 1 }).toBuffer(),
+      );
       const before = scoreGuides(candidates, models);
       const after = scoreGuides(detectCandidates(grid), models);
       changes.push(...GUIDE_TYPES.map((type) => Math.abs(after[type] - before[type])));

@@ -16,6 +16,9 @@ import { traceContours } from './traceContours';
 
 export const FEATURE_STEP_COUNT = 7;
 
+// In pixels. It limits the contours traced per level to about 190, and so bounds the run time.
+const FINE_SEED_SPACING = 8;
+
 function createMeanReaders(maps, level) {
   return Object.fromEntries(
     Object.entries(maps).map(([name, map]) => [name, createMeanReader(map, level)]),
@@ -37,10 +40,12 @@ export function* extractFeatures(pyramid) {
   yield 'line segments';
   const convergence = findConvergence(edges, ridgePixels);
   yield 'convergence';
-  const mediumEdges = computeEdges(medium);
-  const fineCurves = findCurves(traceContours(edges, ridgePixels));
+  const fineCurves = findCurves(traceContours(edges, ridgePixels, FINE_SEED_SPACING));
   yield 'fine curves';
-  const curves = findCurves(traceContours(mediumEdges, findRidgePixels(mediumEdges)));
+  const mediumEdges = computeEdges(medium);
+  const curves = findCurves(
+    traceContours(mediumEdges, findRidgePixels(mediumEdges), FINE_SEED_SPACING / 2),
+  );
   const massEdges = computeMassEdges(coarse);
   yield 'broad curves';
   const axes = findMirrorAxes(pyramid, mediumEdges, directions);

@@ -18,7 +18,7 @@ const FINAL_MARGIN = 2;
 const NEAR_DISTANCE = 11;
 const SEARCH_POINTS = listCombinations({
   x: Array.from({ length: 13 }, (_, i) => (i + 2) / 16),
-  y: Array.from({ length: 12 }, (_, i) => (i + 2) / 16),
+  y: Array.from({ length: 11 }, (_, i) => (i + 3) / 16),
 });
 // Edges that arrive in mirrored pairs, as in one-point perspective, count this much more.
 const FAN_WEIGHT = 2;

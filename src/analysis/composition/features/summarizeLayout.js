@@ -66,7 +66,7 @@ export function summarizeLayout(features) {
     ),
     centralMass: Math.log(features.centralSubject.mass),
     straightLines: Math.log(5 + sumValues(segments.map(({ support }) => support))),
-    curvature: curveEnergy ** 0.25,
+    curvature: curveEnergy ** 0.75,
     bendPerContour: Math.sqrt(
       sumValues(fineCurves.map(({ strength }) => strength)) / (fineCurves.length + 10),
     ),

@@ -1,7 +1,5 @@
 // Follows smooth contours through the edge field, bridging short gaps.
 
-// In pixels. One trace starts from the strongest edge in each cell of this size.
-const SEED_CELL_SIZE = 4;
 const MIN_SEED_WEIGHT = 0.2;
 const STEP_LENGTH = 2;
 const MAX_STEP_COUNT = 80;
@@ -14,13 +12,12 @@ const STEERING_GAIN = 0.7;
 // In radians. A trace that has turned this far is going around a closed shape.
 const MAX_TOTAL_TURN = 4;
 
-function selectSeeds({ width, height, weight }, ridgePixels) {
-  const cellsPerRow = width / SEED_CELL_SIZE;
-  const seeds = new Int32Array(cellsPerRow * (height / SEED_CELL_SIZE));
+function selectSeeds({ width, height, weight }, ridgePixels, cellSize) {
+  const cellsPerRow = width / cellSize;
+  const seeds = new Int32Array(cellsPerRow * (height / cellSize));
   for (const i of ridgePixels) {
     const cell =
-      Math.floor(i / width / SEED_CELL_SIZE) * cellsPerRow +
-      Math.floor((i % width) / SEED_CELL_SIZE);
+      Math.floor(i / width / cellSize) * cellsPerRow + Math.floor((i % width) / cellSize);
     if (seeds[cell] === 0 || weight[i] > weight[seeds[cell]]) seeds[cell] = i;
   }
   return Array.from(seeds).filter((i) => i > 0 && weight[i] > MIN_SEED_WEIGHT);
@@ -82,10 +79,11 @@ function traceFromSeed(edges, seed, sign) {
 /**
  * Returns contours as lists of `{ x, y, heading, support }`, `STEP_LENGTH` pixels apart.
  * `heading` is in radians from the direction at the seed, and `support` is the edge weight.
+ * One trace starts from the strongest edge in each square of `cellSize` pixels.
  */
-export function traceContours(edges, ridgePixels) {
+export function traceContours(edges, ridgePixels, cellSize) {
   const { width, weight } = edges;
-  return selectSeeds(edges, ridgePixels).map((seed) => [
+  return selectSeeds(edges, ridgePixels, cellSize).map((seed) => [
     ...traceFromSeed(edges, seed, -1).reverse(),
     {
       x: (seed % width) + 0.5,

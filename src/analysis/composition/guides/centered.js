@@ -14,7 +14,7 @@ export function detectCentered(features) {
   const { centralSubject, coarse, marginContrast, chords, readers, layout } = features;
   const { saliency, detail, lightness, b } = readers;
   // Sky is light and blue.
-  const readAirLight = (top, bottom) => lightness(0, top, 1, bottom) - b(0, top, 1, bottom);
+  const readSkyColor = (top, bottom) => lightness(0, top, 1, bottom) - b(0, top, 1, bottom);
   const { x, y } = centralSubject;
   const centerContrast = measureCentroid(marginContrast, coarse, CENTER, CENTER_KERNEL).mass;
   const sideSaliency = Math.max(saliency(0, 0, 0.3, 1), saliency(0.7, 0, 1, 1));
@@ -36,8 +36,9 @@ export function detectCentered(features) {
         straightLines: layout.straightLines,
         reflection: layout.reflection,
         lean: layout.lean,
-        openSky: (readAirLight(0, 0.25) - readAirLight(0.4, 1)) / 30,
+        openSky: (readSkyColor(0, 0.25) - readSkyColor(0.4, 1)) / 30,
         massBorder: Math.sqrt(Math.max(...chords.map(({ support }) => support))),
+        busyTop: computeLogRatio(detail(0, 0, 1, 0.2), detail(0, 0, 1, 1), 0.3),
         centerGlow: layout.centerGlow,
       },
       shape: {

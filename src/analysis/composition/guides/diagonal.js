@@ -44,6 +44,7 @@ export function detectDiagonal({ segments, fine, coarse, mediumEdges, massEdges,
         massSlant: sign * massSlant,
         edgeSlant: sign * edgeSlant,
         convergence: layout.convergence,
+        lopsidedness: layout.lopsidedness,
         tonalRange: Math.log(layout.lightnessScale),
       },
       counterEvidence: {

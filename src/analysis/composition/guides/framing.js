@@ -13,6 +13,8 @@ const STARTS = listCombinations({
 const YELLOWNESS_WEIGHT = 0.7;
 const FRAME_THICKNESS = 0.2;
 const MIN_MARGIN = 0.035;
+// A light shape that starts lower is an object, such as a tablecloth, and not a view.
+const MAX_TOP = 0.335;
 // Many frames, such as a pair of trees, are open above and below.
 const TOP_WEIGHT = 0.35;
 const BOTTOM_WEIGHT = 0.15;
@@ -31,7 +33,8 @@ function measureSteps(read, { left, top, right, bottom }) {
 function rateOpening(readDepth, sign, opening) {
   const { left, top, right, bottom } = opening;
   const margin = Math.min(left, top, 1 - right, 1 - bottom);
-  if (margin < MIN_MARGIN || right - left < 0.195 || bottom - top < 0.3) return -Infinity;
+  if (margin < MIN_MARGIN || top > MAX_TOP || right - left < 0.195 || bottom - top < 0.3)
+    {return -Infinity;}
   const steps = measureSteps(readDepth, opening);
   const sideStep = Math.min(sign * steps.left, sign * steps.right);
   const step = sideStep + sign * (TOP_WEIGHT * steps.top + BOTTOM_WEIGHT * steps.bottom);

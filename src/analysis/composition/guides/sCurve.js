@@ -4,8 +4,6 @@ import { convertToUnitPoint } from '../geometry';
 import { computeLogRatio, computeMean, computeRamp } from '../math';
 
 const SMOOTHING_RADIUS = 2;
-// A lone curve on a plain ground is itself the central subject, so the penalty for one is capped.
-const MAX_CENTRAL_MASS = -0.6;
 const ZIGZAG_COLUMNS = [0, 0.25, 0.5];
 const ZIGZAG_ROWS = [0.3, 0.4, 0.5, 0.6, 0.7];
 
@@ -62,7 +60,7 @@ export function detectSCurve({ curves, fineCurves, fine, medium, readers, layout
       // The measures of the whole image may not fire the guide without a curve to draw.
       alignment: computeRamp(longCurves, 0, 1),
       evidence: {
-        longCurves,
+        longCurves: longCurves ** 2,
         bendPerContour: layout.bendPerContour,
         obliqueGround: measureObliqueGround(readers),
         zigzag: Math.sqrt(measureZigzag(readers) / layout.edgeTotal),
@@ -74,7 +72,7 @@ export function detectSCurve({ curves, fineCurves, fine, medium, readers, layout
         ),
       },
       counterEvidence: {
-        centralMass: Math.min(layout.centralMass, MAX_CENTRAL_MASS),
+        centralMass: layout.centralMass,
         reflection: layout.reflection,
         mirroredSides: layout.mirroredSides,
         busyness: layout.busyness,

@@ -74,6 +74,7 @@ export function detectTriangle({ segments, fine, massTriangle, readers, layout }
         lopsidedness: layout.lopsidedness,
         reflection: layout.reflection,
         curvature: layout.curvature,
+        centerGlow: layout.centerGlow,
       },
       shape: { primary: [closePolygon(vertices)] },
     },
