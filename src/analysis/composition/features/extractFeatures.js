@@ -14,7 +14,7 @@ import { summarizeDirections } from './summarizeDirections';
 import { summarizeLayout } from './summarizeLayout';
 import { traceContours } from './traceContours';
 
-export const FEATURE_STEP_COUNT = 7;
+export const FEATURE_STEP_COUNT = 8;
 
 // In pixels. It limits the contours traced per level to about 190, and so bounds the run time.
 const FINE_SEED_SPACING = 8;
@@ -40,7 +40,9 @@ export function* extractFeatures(pyramid) {
   yield 'line segments';
   const convergence = findConvergence(edges, ridgePixels);
   yield 'convergence';
-  const fineCurves = findCurves(traceContours(edges, ridgePixels, FINE_SEED_SPACING));
+  const fineContours = traceContours(edges, ridgePixels, FINE_SEED_SPACING);
+  yield 'fine contours';
+  const fineCurves = findCurves(fineContours);
   yield 'fine curves';
   const mediumEdges = computeEdges(medium);
   const curves = findCurves(

@@ -44,12 +44,11 @@ function selectObliqueEdges(edges, ridgePixels) {
   const { width, weight, directionX, directionY } = edges;
   const selected = [];
   for (const i of ridgePixels) {
-    const slant = computeRamp(
-      Math.min(directionX[i], Math.abs(directionY[i])),
-      OBLIQUE_RANGE[0],
-      OBLIQUE_RANGE[1],
-    );
-    const value = slant && 1.5 * slant * measureStraightness(edges, i) * Math.cbrt(weight[i]);
+    const sine = directionY[i] < 0 ? -directionY[i] : directionY[i];
+    const axisSine = sine < directionX[i] ? sine : directionX[i];
+    if (axisSine <= OBLIQUE_RANGE[0]) continue;
+    const slant = computeRamp(axisSine, OBLIQUE_RANGE[0], OBLIQUE_RANGE[1]);
+    const value = 1.5 * slant * measureStraightness(edges, i) * Math.cbrt(weight[i]);
     if (value < MIN_EDGE_WEIGHT) continue;
     // A vote is split between the two nearest sectors, so that it changes smoothly with the angle.
     const sectorPosition = (Math.asin(directionY[i]) / Math.PI + 0.5) * (SECTOR_COUNT / 2 - 1);

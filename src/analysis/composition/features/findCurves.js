@@ -14,16 +14,20 @@ const JITTER_PENALTY = 9;
 
 /** Returns running totals of the points' headings, support and jitter, each starting with 0. */
 function accumulateContour(points) {
-  const totals = { heading: [0], support: [0], jitter: [0] };
   const last = points.length - 1;
-  points.forEach(({ heading, support }, i) => {
-    const smoothHeading =
-      (points[Math.max(0, i - 2)].heading + points[Math.min(last, i + 2)].heading) / 2;
-    totals.heading.push(totals.heading[i] + heading);
-    totals.support.push(totals.support[i] + support);
-    totals.jitter.push(totals.jitter[i] + Math.abs(heading - smoothHeading));
-  });
-  return totals;
+  const heading = [0];
+  const support = [0];
+  const jitter = [0];
+  for (let i = 0; i <= last; i++) {
+    const point = points[i];
+    const before = points[i > 2 ? i - 2 : 0];
+    const after = points[i + 2 < last ? i + 2 : last];
+    const deviation = point.heading - (before.heading + after.heading) / 2;
+    heading[i + 1] = heading[i] + point.heading;
+    support[i + 1] = support[i] + point.support;
+    jitter[i + 1] = jitter[i] + (deviation < 0 ? -deviation : deviation);
+  }
+  return { heading, support, jitter };
 }
 
 function measureStretch({ heading, support, jitter }, start, partLength) {
@@ -46,9 +50,10 @@ function measureStretch({ heading, support, jitter }, start, partLength) {
           : turn;
     if (part === PART_COUNT / 2) firstHalfTurn = netTurn + counted / 2;
     netTurn += counted;
-    absoluteTurn += Math.abs(turn);
+    absoluteTurn += turn < 0 ? -turn : turn;
     // The second difference is 0 for an arc, and for an S whose curvature changes evenly.
-    if (part > 2) roughness += Math.abs(turn - 2 * previous + beforePrevious);
+    const secondDifference = turn - 2 * previous + beforePrevious;
+    if (part > 2) roughness += secondDifference < 0 ? -secondDifference : secondDifference;
     beforePrevious = previous;
     previous = turn;
   }
@@ -57,6 +62,7 @@ function measureStretch({ heading, support, jitter }, start, partLength) {
     firstHalfTurn * secondHalfTurn < 0
       ? Math.min(Math.abs(firstHalfTurn), Math.abs(secondHalfTurn))
       : 0;
+  if (counterTurn <= COUNTER_BEND_RANGE[0] && Math.abs(netTurn) <= BEND_RANGE[0]) return 0;
   const bend = Math.max(
     computeRamp(Math.abs(netTurn), BEND_RANGE[0], BEND_RANGE[1]),
     S_CURVE_BONUS * computeRamp(counterTurn, COUNTER_BEND_RANGE[0], COUNTER_BEND_RANGE[1]),
@@ -69,22 +75,33 @@ function measureStretch({ heading, support, jitter }, start, partLength) {
 
 function findBestStretch(points) {
   const totals = accumulateContour(points);
-  let best = { strength: 0, points };
-  for (const partLength of PART_LENGTHS) {
+  let bestStrength = 0;
+  let bestStart = 0;
+  let bestLength = points.length;
+  // Long stretches go first: a strong one rules out most short ones by their support alone.
+  for (let i = PART_LENGTHS.length - 1; i >= 0; i--) {
+    const partLength = PART_LENGTHS[i];
     const length = PART_COUNT * partLength;
     const slack = points.length - length;
-    if (slack < 0) break;
+    if (slack < 0) continue;
     // The starts are spread evenly from both ends, so the direction of the trace does not matter.
     const shiftCount = Math.ceil(slack / partLength) || 1;
     for (let shift = 0; shift <= shiftCount; shift++) {
-      const start = Math.round((slack * shift) / shiftCount);
+      const start = ((slack * shift) / shiftCount + 0.5) | 0;
+      const support = totals.support[start + length] - totals.support[start];
+      if (support * S_CURVE_BONUS <= bestStrength) continue;
       const strength = measureStretch(totals, start, partLength);
-      if (strength > best.strength) {
-        best = { strength, points: points.slice(start, start + length) };
-      }
+      if (strength <= bestStrength) continue;
+      bestStrength = strength;
+      bestStart = start;
+      bestLength = length;
     }
   }
-  return { ...best, contourLength: points.length };
+  return {
+    points: points.slice(bestStart, bestStart + bestLength),
+    strength: bestStrength,
+    contourLength: points.length,
+  };
 }
 
 /** Returns `{ points, strength, contourLength }[]`. `strength` rewards a long, smooth bend. */

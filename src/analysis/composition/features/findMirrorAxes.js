@@ -35,8 +35,9 @@ function correlateRows(channels, { width, height }, margin) {
       for (let channel = 0; channel < channels.length; channel++) {
         const { map, sign } = channels[channel];
         let sum = 0;
-        for (let i = y * width, j = mirrorY * width, end = i + width; i < end; i++, j++) {
-          sum += map[i] * map[j];
+        // Two pixels per iteration: every level's width and height are even.
+        for (let i = y * width, j = mirrorY * width, end = i + width; i < end; i += 2, j += 2) {
+          sum = sum + map[i] * map[j] + map[i + 1] * map[j + 1];
         }
         product += sign * sum;
       }

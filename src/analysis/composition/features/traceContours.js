@@ -15,9 +15,9 @@ const MAX_TOTAL_TURN = 4;
 function selectSeeds({ width, height, weight }, ridgePixels, cellSize) {
   const cellsPerRow = width / cellSize;
   const seeds = new Int32Array(cellsPerRow * (height / cellSize));
-  for (const i of ridgePixels) {
-    const cell =
-      Math.floor(i / width / cellSize) * cellsPerRow + Math.floor((i % width) / cellSize);
+  for (let ridgeIndex = 0; ridgeIndex < ridgePixels.length; ridgeIndex++) {
+    const i = ridgePixels[ridgeIndex];
+    const cell = ((i / width / cellSize) | 0) * cellsPerRow + (((i % width) / cellSize) | 0);
     if (seeds[cell] === 0 || weight[i] > weight[seeds[cell]]) seeds[cell] = i;
   }
   return Array.from(seeds).filter((i) => i > 0 && weight[i] > MIN_SEED_WEIGHT);
@@ -26,6 +26,7 @@ function selectSeeds({ width, height, weight }, ridgePixels, cellSize) {
 /** Traces from the pixel `seed` along its edge (`sign` 1) or against it (`sign` -1). */
 function traceFromSeed(edges, seed, sign) {
   const { width, height, weight, magnitude, directionX, directionY } = edges;
+  const { sqrt } = Math;
   const points = [];
   let x = (seed % width) + 0.5;
   let y = Math.floor(seed / width) + 0.5;
@@ -59,7 +60,7 @@ function traceFromSeed(edges, seed, sign) {
     x -= (headingY * shift) / pullSum;
     y += (headingX * shift) / pullSum;
     turn *= STEERING_GAIN / pullSum;
-    const cosine = Math.sqrt(1 - turn * turn);
+    const cosine = sqrt(1 - turn * turn);
     const turnedX = headingX * cosine - headingY * turn;
     headingY = headingY * cosine + headingX * turn;
     headingX = turnedX;
@@ -73,7 +74,8 @@ function traceFromSeed(edges, seed, sign) {
       bestCount = points.length;
     }
   }
-  return points.slice(0, bestCount);
+  points.length = bestCount;
+  return points;
 }
 
 /**
@@ -83,14 +85,12 @@ function traceFromSeed(edges, seed, sign) {
  */
 export function traceContours(edges, ridgePixels, cellSize) {
   const { width, weight } = edges;
-  return selectSeeds(edges, ridgePixels, cellSize).map((seed) => [
-    ...traceFromSeed(edges, seed, -1).reverse(),
-    {
-      x: (seed % width) + 0.5,
-      y: Math.floor(seed / width) + 0.5,
-      heading: 0,
-      support: weight[seed],
-    },
-    ...traceFromSeed(edges, seed, 1),
-  ]);
+  return selectSeeds(edges, ridgePixels, cellSize).map((seed) => {
+    const x = (seed % width) + 0.5;
+    const y = Math.floor(seed / width) + 0.5;
+    const seedPoint = { x, y, heading: 0, support: weight[seed] };
+    return traceFromSeed(edges, seed, -1)
+      .reverse()
+      .concat(seedPoint, traceFromSeed(edges, seed, 1));
+  });
 }

@@ -33,8 +33,9 @@ function measureSteps(read, { left, top, right, bottom }) {
 function rateOpening(readDepth, sign, opening) {
   const { left, top, right, bottom } = opening;
   const margin = Math.min(left, top, 1 - right, 1 - bottom);
-  if (margin < MIN_MARGIN || top > MAX_TOP || right - left < 0.195 || bottom - top < 0.3)
-    {return -Infinity;}
+  if (margin < MIN_MARGIN || top > MAX_TOP || right - left < 0.195 || bottom - top < 0.3) {
+    return -Infinity;
+  }
   const steps = measureSteps(readDepth, opening);
   const sideStep = Math.min(sign * steps.left, sign * steps.right);
   const step = sideStep + sign * (TOP_WEIGHT * steps.top + BOTTOM_WEIGHT * steps.bottom);
