@@ -9,9 +9,16 @@ import {
 } from '../constants/thresholds';
 import { calculateMeanAndDeviation, roundToDecimals } from './arithmetic';
 
-const DEGREES_PER_RADIAN = 180 / Math.PI;
-const WARMTH_AXIS_A = Math.cos(WARMTH_AXIS_HUE / DEGREES_PER_RADIAN);
-const WARMTH_AXIS_B = Math.sin(WARMTH_AXIS_HUE / DEGREES_PER_RADIAN);
+function getHueDirection(hue) {
+  const radians = (hue * Math.PI) / 180;
+  return [Math.cos(radians), Math.sin(radians)];
+}
+
+const [WARMTH_AXIS_A, WARMTH_AXIS_B] = getHueDirection(WARMTH_AXIS_HUE);
+const [WARM_START_A, WARM_START_B] = getHueDirection(WARM_HUE_START);
+const [WARM_END_A, WARM_END_B] = getHueDirection(WARM_HUE_END);
+const [COOL_START_A, COOL_START_B] = getHueDirection(COOL_HUE_START);
+const [COOL_END_A, COOL_END_B] = getHueDirection(COOL_HUE_END);
 
 // The neutral margin scales with the spread of warmth. Its floor, about one just noticeable
 // difference, keeps the compression noise of a gray or flat image neutral.
@@ -26,17 +33,24 @@ const calculateFractions = (warmCount, coolCount, pixelCount) => ({
 
 function measureHueTemperature({ a, b }) {
   const pixelCount = a.length;
-  const { atan2 } = Math;
   let warmCount = 0;
   let coolCount = 0;
   for (let i = 0; i < pixelCount; i++) {
     const pixelA = a[i];
     const pixelB = b[i];
     if (pixelA * pixelA + pixelB * pixelB < NEUTRAL_CHROMA * NEUTRAL_CHROMA) continue;
-    const signedHue = atan2(pixelB, pixelA) * DEGREES_PER_RADIAN;
-    const hue = signedHue < 0 ? signedHue + 360 : signedHue;
-    if (hue <= WARM_HUE_END || hue > WARM_HUE_START) warmCount++;
-    else if (hue >= COOL_HUE_START && hue <= COOL_HUE_END) coolCount++;
+    // Each hue range spans under 180°, so two cross products test it without an arctangent.
+    if (
+      WARM_START_A * pixelB > WARM_START_B * pixelA &&
+      WARM_END_A * pixelB <= WARM_END_B * pixelA
+    ) {
+      warmCount++;
+    } else if (
+      COOL_START_A * pixelB >= COOL_START_B * pixelA &&
+      COOL_END_A * pixelB <= COOL_END_B * pixelA
+    ) {
+      coolCount++;
+    }
   }
   return calculateFractions(warmCount, coolCount, pixelCount);
 }

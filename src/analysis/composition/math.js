@@ -8,7 +8,9 @@ export function clampValue(value, minimum, maximum) {
 
 /** Returns 0 at `start`, 1 at `end` and a linear blend between. `end` may be the smaller. */
 export function computeRamp(value, start, end) {
-  return clampValue((value - start) / (end - start), 0, 1);
+  const fraction = (value - start) / (end - start);
+  if (fraction < 0) return 0;
+  return fraction > 1 ? 1 : fraction;
 }
 
 /** Returns a Gaussian of `offset` that peaks at 1. */
@@ -30,17 +32,18 @@ export function roundFraction(value) {
   return roundToDecimals(value, 3);
 }
 
-function climbFrom(getValue, start, stepSizes) {
+function climbFrom(getValue, start, startValue, stepSizes) {
   const parameters = { ...start };
   const names = Object.keys(parameters);
-  let value = getValue(parameters);
+  let value = startValue;
   for (const stepSize of stepSizes) {
     let bestMove;
     do {
       bestMove = null;
       for (const name of names) {
         const current = parameters[name];
-        for (const moved of [current - stepSize, current + stepSize].map(roundFraction)) {
+        for (let sign = -1; sign <= 1; sign += 2) {
+          const moved = roundFraction(current + sign * stepSize);
           parameters[name] = moved;
           const movedValue = getValue(parameters);
           if (movedValue > value + 1e-6) {
@@ -66,7 +69,7 @@ export function maximizeParameters(getValue, starts, stepSizes, climbCount = 1) 
     .map((start) => ({ start, value: getValue(start) }))
     .sort((first, second) => second.value - first.value)
     .slice(0, climbCount)
-    .map(({ start }) => climbFrom(getValue, start, stepSizes));
+    .map(({ start, value }) => climbFrom(getValue, start, value, stepSizes));
   return findMaximumBy(results, ({ value }) => value);
 }
 

@@ -29,7 +29,10 @@ function listBorderWeights(length) {
 /** Returns the deviation of the fine level's pixels around each pixel of the medium level. */
 function computeDeviations({ fine, medium }) {
   const squares = new Float32Array(fine.lightness.length);
-  for (let i = 0; i < squares.length; i++) squares[i] = fine.lightness[i] * fine.lightness[i];
+  for (let i = 0, count = squares.length; i < count; i++) {
+    const value = fine.lightness[i];
+    squares[i] = value * value;
+  }
   const meanSquares = averageTwice(halveMap(squares, fine), medium);
   const columnWeights = listBorderWeights(medium.width);
   const rowWeights = listBorderWeights(medium.height);
@@ -40,6 +43,17 @@ function computeDeviations({ fine, medium }) {
   });
 }
 
+function findPeakIndex(map) {
+  let peakIndex = 0;
+  let peakValue = map[0];
+  for (let i = 1, count = map.length; i < count; i++) {
+    if (map[i] <= peakValue) continue;
+    peakIndex = i;
+    peakValue = map[i];
+  }
+  return peakIndex;
+}
+
 /** Returns `{ rank, cx, cy, radius, strength }[]`. `radius` is a fraction of the short edge. */
 export function findContrastRegions(pyramid) {
   const { width, height } = pyramid.medium;
@@ -47,8 +61,7 @@ export function findContrastRegions(pyramid) {
   const regions = [];
   let threshold = MIN_DEVIATION;
   while (regions.length < MAX_REGION_COUNT) {
-    let peak = 0;
-    for (let i = 1; i < deviations.length; i++) if (deviations[i] > deviations[peak]) peak = i;
+    const peak = findPeakIndex(deviations);
     const deviation = deviations[peak];
     if (deviation < threshold) break;
     threshold = Math.max(threshold, deviation * MIN_FRACTION_OF_STRONGEST);

@@ -87,8 +87,9 @@ export function findRidgePixels({ width, height, magnitude, weight, directionX, 
     for (let i = y * width + 1, end = i + width - 2; i < end; i++) {
       if (weight[i] < MIN_RIDGE_WEIGHT) continue;
       let across = directionX[i] > SINE_OF_22_5_DEGREES ? width : 0;
-      if (directionY[i] > SINE_OF_22_5_DEGREES) across -= 1;
-      if (directionY[i] < -SINE_OF_22_5_DEGREES) across += 1;
+      const sine = directionY[i];
+      if (sine > SINE_OF_22_5_DEGREES) across -= 1;
+      else if (sine < -SINE_OF_22_5_DEGREES) across += 1;
       const value = magnitude[i];
       if (value >= magnitude[i + across] && value >= magnitude[i - across]) indices.push(i);
     }

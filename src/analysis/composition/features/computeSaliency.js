@@ -40,20 +40,23 @@ function computeMarginContrast({ width, height, lightness, a, b }) {
 
 /** Returns the color distance from each pixel to the one `offset` after it. */
 function computeSteps({ lightness, a, b }, offset) {
-  const steps = new Float32Array(lightness.length);
-  for (let i = 0, j = offset; j < steps.length; i++, j++) {
+  const pixelCount = lightness.length;
+  const steps = new Float32Array(pixelCount);
+  for (let i = 0, j = offset; j < pixelCount; i++, j++) {
     steps[i] = Math.hypot(lightness[i] - lightness[j], a[i] - a[j], b[i] - b[j]);
   }
   return steps;
 }
 
-function relaxDistances(distances, steps, offset, freeStep) {
-  const costs = steps.map((step) => (step > freeStep ? step - freeStep : 0));
-  for (let i = 0, j = offset; j < distances.length; i++, j++) {
-    if (distances[i] + costs[i] < distances[j]) distances[j] = distances[i] + costs[i];
+function relaxDistances(distances, costs, offset) {
+  const pixelCount = distances.length;
+  for (let i = 0, j = offset; j < pixelCount; i++, j++) {
+    const distance = distances[i] + costs[i];
+    if (distance < distances[j]) distances[j] = distance;
   }
-  for (let j = distances.length - 1, i = j - offset; i >= 0; i--, j--) {
-    if (distances[j] + costs[i] < distances[i]) distances[i] = distances[j] + costs[i];
+  for (let j = pixelCount - 1, i = j - offset; i >= 0; i--, j--) {
+    const distance = distances[j] + costs[i];
+    if (distance < distances[i]) distances[i] = distance;
   }
 }
 
@@ -67,11 +70,14 @@ function computeEnclosure(level) {
   const columnSteps = computeSteps(level, width);
   // Steps up to this size are texture or shading, and cost nothing.
   const freeStep = 0.5 + 0.4 * computeMean(columnSteps);
+  const [rowCosts, columnCosts] = [rowSteps, columnSteps].map((steps) =>
+    steps.map((step) => (step > freeStep ? step - freeStep : 0)),
+  );
   const distances = new Float32Array(width * height).fill(Infinity).fill(0, 0, width);
   for (let y = 0; y < height; y++) distances[y * width] = distances[(y + 1) * width - 1] = 0;
   for (let pass = 0; pass < GEODESIC_PASS_COUNT; pass++) {
-    relaxDistances(distances, rowSteps, 1, freeStep);
-    relaxDistances(distances, columnSteps, width, freeStep);
+    relaxDistances(distances, rowCosts, 1);
+    relaxDistances(distances, columnCosts, width);
   }
   return distances;
 }
@@ -93,7 +99,7 @@ export function computeSaliency(level, detail) {
   const product = new Float32Array(detail.length).fill(1);
   for (const cue of cues) {
     const offset = 0.3 * computeMean(cue) + 0.2;
-    for (let i = 0; i < product.length; i++) product[i] *= cue[i] + offset;
+    for (let i = 0, count = product.length; i < count; i++) product[i] *= cue[i] + offset;
   }
   const saliency = product.map((value) => value ** SALIENCY_EXPONENT);
   const mean = computeMean(saliency);

@@ -27,42 +27,54 @@ const OFF_CENTER_PENALTY = 1.3;
 
 /** Returns 0-1: how well the edge at pixel `i` continues in a straight line both ways. */
 function measureStraightness({ width, height, weight, directionX, directionY }, i) {
+  const centerX = (i % width) + 0.5;
+  const centerY = ((i / width) | 0) + 0.5;
+  const alongX = directionX[i];
+  const alongY = directionY[i];
+  const stepCount = CONTINUATION_DISTANCES.length;
   let sum = 0;
-  for (let step = 0; step < CONTINUATION_DISTANCES.length; step++) {
-    const x = (i % width) + 0.5 + CONTINUATION_DISTANCES[step] * directionX[i];
-    const y = ((i / width) | 0) + 0.5 + CONTINUATION_DISTANCES[step] * directionY[i];
+  for (let step = 0; step < stepCount; step++) {
+    const distance = CONTINUATION_DISTANCES[step];
+    const x = centerX + distance * alongX;
+    const y = centerY + distance * alongY;
     if (x < 0 || y < 0 || x >= width || y >= height) continue;
     const j = (y | 0) * width + (x | 0);
-    const error =
-      (directionX[i] * directionY[j] - directionY[i] * directionX[j]) / MAX_CONTINUATION_ERROR;
+    const error = (alongX * directionY[j] - alongY * directionX[j]) / MAX_CONTINUATION_ERROR;
     if (error * error < 1) sum += (1 - error * error) * Math.sqrt(weight[j]);
   }
-  return sum / CONTINUATION_DISTANCES.length;
+  return sum / stepCount;
 }
 
 function selectObliqueEdges(edges, ridgePixels) {
   const { width, weight, directionX, directionY } = edges;
-  const selected = [];
+  const [minSine, fullSine] = OBLIQUE_RANGE;
+  const rated = [];
   for (const i of ridgePixels) {
-    const sine = directionY[i] < 0 ? -directionY[i] : directionY[i];
-    const axisSine = sine < directionX[i] ? sine : directionX[i];
-    if (axisSine <= OBLIQUE_RANGE[0]) continue;
-    const slant = computeRamp(axisSine, OBLIQUE_RANGE[0], OBLIQUE_RANGE[1]);
+    const alongX = directionX[i];
+    const alongY = directionY[i];
+    const sine = alongY < 0 ? -alongY : alongY;
+    const axisSine = sine < alongX ? sine : alongX;
+    if (axisSine <= minSine) continue;
+    const slant = computeRamp(axisSine, minSine, fullSine);
     const value = 1.5 * slant * measureStraightness(edges, i) * Math.cbrt(weight[i]);
-    if (value < MIN_EDGE_WEIGHT) continue;
+    if (value >= MIN_EDGE_WEIGHT) rated.push({ i, value });
+  }
+  const strongest = rated
+    .sort((first, second) => second.value - first.value)
+    .slice(0, MAX_EDGE_COUNT);
+  return strongest.map(({ i, value }) => {
     // A vote is split between the two nearest sectors, so that it changes smoothly with the angle.
     const sectorPosition = (Math.asin(directionY[i]) / Math.PI + 0.5) * (SECTOR_COUNT / 2 - 1);
-    selected.push({
+    return {
       x: (i % width) + 0.5,
-      y: Math.floor(i / width) + 0.5,
+      y: ((i / width) | 0) + 0.5,
       directionX: directionX[i],
       directionY: directionY[i],
-      sector: Math.floor(sectorPosition),
+      sector: sectorPosition | 0,
       nextSectorShare: sectorPosition % 1,
       weight: value,
-    });
-  }
-  return selected.sort((first, second) => second.weight - first.weight).slice(0, MAX_EDGE_COUNT);
+    };
+  });
 }
 
 /** Returns the votes for the point per sector. `onVote(edge, sector, vote)` is optional. */
@@ -75,9 +87,10 @@ function gatherVotes(obliqueEdges, pointX, pointY, margin, onVote) {
     const offsetY = edge.y - pointY;
     const along = offsetX * directionX + offsetY * directionY;
     const distance = along < 0 ? -along : along;
-    const miss =
-      (offsetX * directionY - offsetY * directionX) / (margin + ANGULAR_TOLERANCE * distance);
-    if (miss * miss >= 1) continue;
+    const across = offsetX * directionY - offsetY * directionX;
+    const tolerance = margin + ANGULAR_TOLERANCE * distance;
+    if (across >= tolerance || -across >= tolerance) continue;
+    const miss = across / tolerance;
     const vote =
       edge.weight * (1 - miss * miss) * (distance < NEAR_DISTANCE ? distance / NEAR_DISTANCE : 1);
     const sector = along < 0 ? edge.sector : edge.sector + SECTOR_COUNT / 2;
@@ -97,10 +110,12 @@ function rateVotes(votes, { x, y }) {
   let lowerLeft = 0;
   let lowerRight = 0;
   for (let sector = 0; sector < SECTOR_COUNT / 2; sector++) {
-    const left = sqrt(2 * votes[sector] + 1) - 1;
-    const right = sqrt(2 * votes[SECTOR_COUNT - 1 - sector] + 1) - 1;
+    const leftVote = votes[sector];
+    const rightVote = votes[SECTOR_COUNT - 1 - sector];
+    const left = sqrt(2 * leftVote + 1) - 1;
+    const right = sqrt(2 * rightVote + 1) - 1;
     total += left + right + FAN_WEIGHT * sqrt(left * right);
-    voteSum += votes[sector] + votes[SECTOR_COUNT - 1 - sector];
+    voteSum += leftVote + rightVote;
     if (sector >= SECTOR_COUNT / 4) continue;
     lowerLeft += left;
     lowerRight += right;

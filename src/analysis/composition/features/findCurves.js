@@ -6,26 +6,36 @@ const PART_COUNT = 6;
 const PART_LENGTHS = [2, 3, 4, 5, 6, 8, 10, 13, 16];
 // In radians. A sharper turn is a corner and earns no more.
 const MAX_COUNTED_TURN = 0.44;
-const BEND_RANGE = [0.17, 1.2];
-const COUNTER_BEND_RANGE = [0.09, 0.6];
+const MIN_BEND = 0.17;
+const FULL_BEND = 1.2;
+const MIN_COUNTER_BEND = 0.09;
+const FULL_COUNTER_BEND = 0.6;
 const S_CURVE_BONUS = 1.3;
 const ROUGHNESS_PENALTY = 0.7;
 const JITTER_PENALTY = 9;
 
+const { abs, exp, max, min } = Math;
+
 /** Returns running totals of the points' headings, support and jitter, each starting with 0. */
 function accumulateContour(points) {
   const last = points.length - 1;
-  const heading = [0];
-  const support = [0];
-  const jitter = [0];
+  const heading = new Float64Array(last + 2);
+  const support = new Float64Array(last + 2);
+  const jitter = new Float64Array(last + 2);
+  let headingSum = 0;
+  let supportSum = 0;
+  let jitterSum = 0;
   for (let i = 0; i <= last; i++) {
     const point = points[i];
     const before = points[i > 2 ? i - 2 : 0];
     const after = points[i + 2 < last ? i + 2 : last];
     const deviation = point.heading - (before.heading + after.heading) / 2;
-    heading[i + 1] = heading[i] + point.heading;
-    support[i + 1] = support[i] + point.support;
-    jitter[i + 1] = jitter[i] + (deviation < 0 ? -deviation : deviation);
+    headingSum += point.heading;
+    supportSum += point.support;
+    jitterSum += deviation < 0 ? -deviation : deviation;
+    heading[i + 1] = headingSum;
+    support[i + 1] = supportSum;
+    jitter[i + 1] = jitterSum;
   }
   return { heading, support, jitter };
 }
@@ -38,10 +48,14 @@ function measureStretch({ heading, support, jitter }, start, partLength) {
   let roughness = 0;
   let previous = 0;
   let beforePrevious = 0;
+  let jointHeading = heading[start + partLength];
+  let partHeading = jointHeading - heading[start];
   for (let part = 1; part < PART_COUNT; part++) {
-    const joint = start + part * partLength;
-    const turn =
-      (heading[joint + partLength] - 2 * heading[joint] + heading[joint - partLength]) / partLength;
+    const nextJointHeading = heading[start + (part + 1) * partLength];
+    const nextPartHeading = nextJointHeading - jointHeading;
+    const turn = (nextPartHeading - partHeading) / partLength;
+    jointHeading = nextJointHeading;
+    partHeading = nextPartHeading;
     const counted =
       turn > MAX_COUNTED_TURN
         ? MAX_COUNTED_TURN
@@ -58,19 +72,16 @@ function measureStretch({ heading, support, jitter }, start, partLength) {
     previous = turn;
   }
   const secondHalfTurn = netTurn - firstHalfTurn;
-  const counterTurn =
-    firstHalfTurn * secondHalfTurn < 0
-      ? Math.min(Math.abs(firstHalfTurn), Math.abs(secondHalfTurn))
-      : 0;
-  if (counterTurn <= COUNTER_BEND_RANGE[0] && Math.abs(netTurn) <= BEND_RANGE[0]) return 0;
-  const bend = Math.max(
-    computeRamp(Math.abs(netTurn), BEND_RANGE[0], BEND_RANGE[1]),
-    S_CURVE_BONUS * computeRamp(counterTurn, COUNTER_BEND_RANGE[0], COUNTER_BEND_RANGE[1]),
-  );
+  let bend = computeRamp(netTurn < 0 ? -netTurn : netTurn, MIN_BEND, FULL_BEND);
+  if (firstHalfTurn * secondHalfTurn < 0) {
+    const counterTurn = min(abs(firstHalfTurn), abs(secondHalfTurn));
+    bend = max(bend, S_CURVE_BONUS * computeRamp(counterTurn, MIN_COUNTER_BEND, FULL_COUNTER_BEND));
+  }
+  if (bend === 0) return 0;
   const penalty =
-    (ROUGHNESS_PENALTY * roughness) / (absoluteTurn + BEND_RANGE[0]) +
+    (ROUGHNESS_PENALTY * roughness) / (absoluteTurn + MIN_BEND) +
     (JITTER_PENALTY * (jitter[end] - jitter[start])) / (end - start);
-  return (support[end] - support[start]) * bend * Math.exp(-penalty);
+  return (support[end] - support[start]) * bend * exp(-penalty);
 }
 
 function findBestStretch(points) {

@@ -3,7 +3,8 @@ import { sumValues } from '../../arithmetic';
 import { computeRamp } from '../math';
 
 // Sines of the angle to the horizontal at which an edge stops counting, and counts fully.
-const TILT_RANGE = [0.2, 0.08];
+const MAX_TILT = 0.2;
+const LEVEL_TILT = 0.08;
 const MARGIN_FRACTION = 0.25;
 const ROW_OFFSETS = [-1, 0, 1];
 
@@ -11,7 +12,9 @@ const ROW_OFFSETS = [-1, 0, 1];
 export function findHorizons({ width, height, weight, directionY }, ridgePixels) {
   const rowWeights = new Float32Array(height);
   for (const i of ridgePixels) {
-    const levelness = computeRamp(Math.abs(directionY[i]), TILT_RANGE[0], TILT_RANGE[1]);
+    const sine = directionY[i];
+    if (sine >= MAX_TILT || sine <= -MAX_TILT) continue;
+    const levelness = computeRamp(Math.abs(sine), MAX_TILT, LEVEL_TILT);
     rowWeights[(i / width) | 0] += (levelness * weight[i]) / width;
   }
   const horizons = [];

@@ -11,6 +11,43 @@ const GRADIENT_SOFTNESS = 2.5;
 const ENERGY_FLOOR = 0.012;
 
 /**
+ * Returns the `height`×`height` matrix of the signed dot products of two rows, over all `channels`.
+ * It is filled only for rows whose axis is at least `firstHalfRow` half rows from both borders.
+ */
+function multiplyRows(channels, { width, height }, firstHalfRow) {
+  const products = new Float64Array(height * height);
+  for (const { map, sign } of channels) {
+    // Two rows against two rows halves the reads: every level's width and height are even.
+    for (let y = 0; y < height; y += 2) {
+      const firstMirrorY = Math.max(y + 2, (firstHalfRow - y - 2) & ~1);
+      const endMirrorY = Math.min(height, 2 * height - firstHalfRow - y);
+      for (let mirrorY = firstMirrorY; mirrorY < endMirrorY; mirrorY += 2) {
+        let upperByUpper = 0;
+        let upperByLower = 0;
+        let lowerByUpper = 0;
+        let lowerByLower = 0;
+        for (let i = y * width, j = mirrorY * width, end = i + width; i < end; i++, j++) {
+          const upper = map[i];
+          const lower = map[i + width];
+          const mirrorUpper = map[j];
+          const mirrorLower = map[j + width];
+          upperByUpper += upper * mirrorUpper;
+          upperByLower += upper * mirrorLower;
+          lowerByUpper += lower * mirrorUpper;
+          lowerByLower += lower * mirrorLower;
+        }
+        const target = y * height + mirrorY;
+        products[target] += sign * upperByUpper;
+        products[target + 1] += sign * upperByLower;
+        products[target + height] += sign * lowerByUpper;
+        products[target + height + 1] += sign * lowerByLower;
+      }
+    }
+  }
+  return products;
+}
+
+/**
  * Returns the normalized correlation about horizontal axes, one per half row from `margin` to
  * 1 - `margin`. Each of `channels` is `{ map, sign }`; `sign` is -1 if reflection negates the map.
  */
@@ -19,11 +56,15 @@ function correlateRows(channels, { width, height }, margin) {
   for (const { map } of channels) {
     for (let y = 0, i = 0; y < height; y++) {
       let energy = 0;
-      for (const end = i + width; i < end; i++) energy += map[i] * map[i];
+      for (const end = i + width; i < end; i++) {
+        const value = map[i];
+        energy += value * value;
+      }
       rowEnergies[y] += energy;
     }
   }
   const firstHalfRow = Math.ceil(2 * margin * height);
+  const products = multiplyRows(channels, { width, height }, firstHalfRow);
   const correlations = [];
   for (let halfRow = firstHalfRow; halfRow <= 2 * height - firstHalfRow; halfRow++) {
     let product = 0;
@@ -32,15 +73,7 @@ function correlateRows(channels, { width, height }, margin) {
     for (let y = Math.max(0, halfRow - height); 2 * y + 2 < halfRow; y++) {
       const mirrorY = halfRow - 1 - y;
       energy += (rowEnergies[y] + rowEnergies[mirrorY]) / 2;
-      for (let channel = 0; channel < channels.length; channel++) {
-        const { map, sign } = channels[channel];
-        let sum = 0;
-        // Two pixels per iteration: every level's width and height are even.
-        for (let i = y * width, j = mirrorY * width, end = i + width; i < end; i += 2, j += 2) {
-          sum = sum + map[i] * map[j] + map[i + 1] * map[j + 1];
-        }
-        product += sign * sum;
-      }
+      product += products[y * height + mirrorY];
     }
     correlations.push({ position: halfRow / 2 / height, value: product / energy });
   }
@@ -56,12 +89,13 @@ function interpolateCorrelation(correlations, position) {
 }
 
 function normalizeGradient({ gradientX, gradientY }) {
+  const { sqrt } = Math;
   const unitX = new Float32Array(gradientX.length);
   const unitY = new Float32Array(gradientX.length);
-  for (let i = 0; i < unitX.length; i++) {
+  for (let i = 0, count = unitX.length; i < count; i++) {
     const x = gradientX[i];
     const y = gradientY[i];
-    const length = Math.sqrt(x * x + y * y + GRADIENT_SOFTNESS * GRADIENT_SOFTNESS);
+    const length = sqrt(x * x + y * y + GRADIENT_SOFTNESS * GRADIENT_SOFTNESS);
     unitX[i] = x / length;
     unitY[i] = y / length;
   }
@@ -69,9 +103,13 @@ function normalizeGradient({ gradientX, gradientY }) {
 }
 
 function subtractColumnMeans(map, { width, height }) {
-  const means = new Float32Array(width);
-  for (let i = 0; i < map.length; i++) means[i % width] += map[i] / height;
-  return map.map((value, i) => value - means[i % width]);
+  const differences = new Float32Array(width * height);
+  for (let x = 0, end = width * height; x < width; x++) {
+    let sum = 0;
+    for (let i = x; i < end; i += width) sum += map[i];
+    for (let i = x; i < end; i += width) differences[i] = map[i] - sum / height;
+  }
+  return differences;
 }
 
 function scanAxes({ medium, coarse }, maps, isVertical) {

@@ -23,21 +23,24 @@ const IS_OBLIQUE = ANGLES.map((_, i) => {
 /** Returns the votes by angle and by signed distance from the image center, plus `radius`. */
 function accumulateVotes({ width, height, weight, directionY }, ridgePixels, radius) {
   const stride = 2 * radius + 1;
+  const { asin, ceil, PI } = Math;
   const votes = new Float32Array(ANGLE_COUNT * stride);
   for (let ridgeIndex = 0; ridgeIndex < ridgePixels.length; ridgeIndex++) {
     const i = ridgePixels[ridgeIndex];
     const x = (i % width) + 0.5 - width / 2;
     const y = ((i / width) | 0) + 0.5 - height / 2;
-    const ownAngle = (Math.asin(directionY[i]) / Math.PI + 0.5) * ANGLE_COUNT;
-    for (let angle = Math.ceil(ownAngle - VOTE_SPREAD); angle < ownAngle + VOTE_SPREAD; angle++) {
+    const edgeWeight = weight[i];
+    const ownAngle = (asin(directionY[i]) / PI + 0.5) * ANGLE_COUNT;
+    for (let angle = ceil(ownAngle - VOTE_SPREAD); angle < ownAngle + VOTE_SPREAD; angle++) {
       if (!IS_OBLIQUE[angle]) continue;
       const error = (angle - ownAngle) / VOTE_SPREAD;
-      const vote = weight[i] * (1 - error * error);
+      const vote = edgeWeight * (1 - error * error);
       const distance = y * COSINES[angle] - x * SINES[angle] + radius;
       const bin = distance | 0;
       const upperVote = vote * (distance - bin);
-      votes[angle * stride + bin] += vote - upperVote;
-      votes[angle * stride + bin + 1] += upperVote;
+      const target = angle * stride + bin;
+      votes[target] += vote - upperVote;
+      votes[target + 1] += upperVote;
     }
   }
   return votes;

@@ -1,6 +1,7 @@
 // Fits an upright triangle to the figure: the area that has detail and differs from the margins.
 import { calculateMeanAndDeviation } from '../../arithmetic';
 import { computeMean, listCombinations, maximizeParameters } from '../math';
+import { createSumTable } from './maps';
 
 const STARTS = listCombinations({
   apexX: [0.35, 0.5, 0.65],
@@ -37,47 +38,52 @@ function computeFigureMap({ marginContrast, detail }, { width }) {
   return figure;
 }
 
-/** Returns `sumRow(y, x)`: the integral of row `y` of `map` from 0 to `x`, with `x` in 0-1. */
-function createRowIntegrator(map, { width, height }) {
-  const sums = new Float32Array(map.length);
-  for (let y = 0; y < height; y++) {
-    for (let i = y * width + 1; i < (y + 1) * width; i++) sums[i] = sums[i - 1] + map[i - 1];
-  }
-  return (y, x) => {
+/**
+ * Returns `sumRows(startY, endY, x)`: the integral of `map` from 0 to `x`, with `x` in 0-1, over the
+ * rows from `startY` up to `endY`.
+ */
+function createRowIntegrator(map, level) {
+  const { width } = level;
+  const table = createSumTable(map, level);
+  return (startY, endY, x) => {
     const position = x * (width - 1e-6);
     const column = position | 0;
-    const i = y * width + column;
-    return (sums[i] + (position - column) * map[i]) / width;
+    const upper = startY * (width + 1) + column;
+    const lower = endY * (width + 1) + column;
+    const before = table[lower] - table[upper];
+    const after = table[lower + 1] - table[upper + 1];
+    return (before + (position - column) * (after - before)) / width;
   };
 }
 
 /** Returns how far the figure inside the triangle exceeds that on the busier of its two flanks. */
-function measureContrast(sumRow, height, { apexX, top, left, right, bottom }) {
+function measureContrast(sumRows, height, { apexX, top, left, right, bottom }) {
   const isInImage = top >= 0 && bottom <= 1 && left >= 0 && right <= 1;
   const isLarge = bottom - top >= 0.245 && right - left >= 0.295 && bottom >= 0.545;
   if (!isInImage || !isLarge || apexX < left || apexX > right) return -Infinity;
 
   const outerLeft = Math.max(0, left - OUTSIDE_MARGIN);
   const outerRight = Math.min(1, right + OUTSIDE_MARGIN);
-  let insideSum = 0;
   let leftSum = 0;
   let rightSum = 0;
-  let rowCount = 0;
   let fractionSum = 0;
-  for (let y = Math.round(top * height), end = Math.round(bottom * height); y < end; y++) {
+  const startY = Math.round(top * height);
+  const endY = Math.round(bottom * height);
+  for (let y = startY; y < endY; y++) {
     const fraction = ((y + 0.5) / height - top) / (bottom - top);
-    const atLeftSide = sumRow(y, apexX + (left - apexX) * fraction);
-    const atRightSide = sumRow(y, apexX + (right - apexX) * fraction);
-    insideSum += atRightSide - atLeftSide;
-    leftSum += atLeftSide - sumRow(y, outerLeft);
-    rightSum += sumRow(y, outerRight) - atRightSide;
-    rowCount++;
+    leftSum += sumRows(y, y + 1, apexX + (left - apexX) * fraction);
+    rightSum += sumRows(y, y + 1, apexX + (right - apexX) * fraction);
     fractionSum += fraction;
   }
+  const rowCount = endY - startY;
+  const insideSum = rightSum - leftSum;
+  const leftFlankSum = leftSum - sumRows(startY, endY, outerLeft);
+  const rightFlankSum = sumRows(startY, endY, outerRight) - rightSum;
   const insideArea = (right - left) * fractionSum;
   const leftArea = (apexX - outerLeft) * rowCount - (apexX - left) * fractionSum + 1e-6;
   const rightArea = (outerRight - apexX) * rowCount - (right - apexX) * fractionSum + 1e-6;
-  const contrast = insideSum / insideArea - Math.max(leftSum / leftArea, rightSum / rightArea);
+  const contrast =
+    insideSum / insideArea - Math.max(leftFlankSum / leftArea, rightFlankSum / rightArea);
   const penalty =
     OFF_CENTER_PENALTY * (apexX - 0.5) ** 2 + SKEW_PENALTY * (apexX - (left + right) / 2) ** 2;
   return contrast * Math.sqrt(insideArea / height) * Math.max(0, 1 - penalty);
@@ -86,8 +92,8 @@ function measureContrast(sumRow, height, { apexX, top, left, right, bottom }) {
 /** Returns `{ contrast, vertices }`, with the apex first and coordinates in 0-1. */
 export function fitMassTriangle(maps, level) {
   const figure = computeFigureMap(maps, level);
-  const sumRow = createRowIntegrator(figure, level);
-  const rateTriangle = (triangle) => measureContrast(sumRow, level.height, triangle);
+  const sumRows = createRowIntegrator(figure, level);
+  const rateTriangle = (triangle) => measureContrast(sumRows, level.height, triangle);
   const { parameters, value } = maximizeParameters(rateTriangle, STARTS, [0.08, 0.03], 3);
   const { apexX, top, left, right, bottom } = parameters;
   return {

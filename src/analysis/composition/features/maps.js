@@ -1,4 +1,5 @@
 // Filters over maps: row-major Float32Arrays with the `width` and `height` of a pyramid level.
+// On Hermes a typed array's `length` costs about four element reads, so no hot loop tests it.
 
 /** Averages 2×2 blocks. `width` and `height` are even. */
 export function halveMap(map, { width, height }) {
@@ -40,13 +41,30 @@ export function computeGradient(map, { width, height }) {
   const gradientX = new Float32Array(width * height);
   const gradientY = new Float32Array(width * height);
   for (let y = 1; y < height - 1; y++) {
-    for (let i = y * width + 1, end = i + width - 2; i < end; i++) {
-      const above = i - width;
-      const below = i + width;
-      const falling = map[below + 1] - map[above - 1];
-      const rising = map[above + 1] - map[below - 1];
-      gradientX[i] = (3 * (falling + rising) + 10 * (map[i + 1] - map[i - 1])) / 32;
-      gradientY[i] = (3 * (falling - rising) + 10 * (map[below] - map[above])) / 32;
+    // The 3×3 window slides along the row, so each step reads only its right column.
+    const start = y * width;
+    let upperLeft = map[start - width];
+    let left = map[start];
+    let lowerLeft = map[start + width];
+    let upper = map[start + 1 - width];
+    let center = map[start + 1];
+    let lower = map[start + 1 + width];
+    for (let i = start + 1, end = start + width - 1; i < end;) {
+      const next = i + 1;
+      const upperRight = map[next - width];
+      const right = map[next];
+      const lowerRight = map[next + width];
+      const falling = lowerRight - upperLeft;
+      const rising = upperRight - lowerLeft;
+      gradientX[i] = (3 * (falling + rising) + 10 * (right - left)) / 32;
+      gradientY[i] = (3 * (falling - rising) + 10 * (lower - upper)) / 32;
+      upperLeft = upper;
+      left = center;
+      lowerLeft = lower;
+      upper = upperRight;
+      center = right;
+      lower = lowerRight;
+      i = next;
     }
   }
   return { gradientX, gradientY };

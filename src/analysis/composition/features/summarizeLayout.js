@@ -14,14 +14,15 @@ function measureColorStep({ lightness, a, b }, firstBox, secondBox) {
 
 /** Returns the strongest edges' magnitude over the mean: near 1 or below for noise or a ramp. */
 function measureEdgeProminence({ magnitude, weight }) {
+  const pixelCount = magnitude.length;
   let sum = 0;
   let powerSum = 0;
-  for (let i = 0; i < magnitude.length; i++) {
-    const strength = magnitude[i] * weight[i];
-    sum += magnitude[i];
-    powerSum += strength ** PROMINENCE_NORM;
+  for (let i = 0; i < pixelCount; i++) {
+    const value = magnitude[i];
+    sum += value;
+    powerSum += (value * weight[i]) ** PROMINENCE_NORM;
   }
-  return (powerSum / magnitude.length) ** (1 / PROMINENCE_NORM) / (sum / magnitude.length + 0.3);
+  return (powerSum / pixelCount) ** (1 / PROMINENCE_NORM) / (sum / pixelCount + 0.3);
 }
 
 function summarizeEdges({ horizontal, vertical, rising, falling }) {

@@ -36,7 +36,7 @@ function traceFromSeed(edges, seed, sign) {
   let bestTotal = 0;
   let bestCount = 0;
   let heading = 0;
-  while (points.length < MAX_STEP_COUNT && total > bestTotal - MAX_DEFICIT) {
+  for (let count = 1; count <= MAX_STEP_COUNT && total > bestTotal - MAX_DEFICIT; count++) {
     x += STEP_LENGTH * headingX;
     y += STEP_LENGTH * headingY;
     if (x < 2 || y < 2 || x > width - 2 || y > height - 2) break;
@@ -48,14 +48,17 @@ function traceFromSeed(edges, seed, sign) {
     let turn = 0;
     for (let offset = -1; offset <= 1; offset++) {
       const i = ((y + offset * headingX) | 0) * width + ((x - offset * headingY) | 0);
-      const sine = headingX * directionY[i] - headingY * directionX[i];
-      const value = weight[i] * (1 - (sine * sine) / (MAX_TURN * MAX_TURN));
-      if (value <= 0) continue;
+      const edgeX = directionX[i];
+      const edgeY = directionY[i];
+      const sine = headingX * edgeY - headingY * edgeX;
+      const agreement = 1 - (sine * sine) / (MAX_TURN * MAX_TURN);
+      if (agreement <= 0) continue;
+      const value = weight[i] * agreement;
       const pull = value * magnitude[i];
       if (value > support) support = value;
       pullSum += pull;
       shift += pull * offset;
-      turn += headingX * directionX[i] + headingY * directionY[i] > 0 ? pull * sine : -pull * sine;
+      turn += headingX * edgeX + headingY * edgeY > 0 ? pull * sine : -pull * sine;
     }
     x -= (headingY * shift) / pullSum;
     y += (headingX * shift) / pullSum;
@@ -71,7 +74,7 @@ function traceFromSeed(edges, seed, sign) {
     total += support - STEP_PENALTY;
     if (total > bestTotal) {
       bestTotal = total;
-      bestCount = points.length;
+      bestCount = count;
     }
   }
   points.length = bestCount;

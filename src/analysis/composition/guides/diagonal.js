@@ -16,7 +16,7 @@ function rateSegment({ support, directionY }) {
 function measureSlant({ magnitude, weight, directionX, directionY }) {
   let slantSum = 0;
   let energySum = 0.1 * magnitude.length;
-  for (let i = 0; i < magnitude.length; i++) {
+  for (let i = 0, count = magnitude.length; i < count; i++) {
     const energy = magnitude[i] * magnitude[i] * weight[i];
     slantSum += 2 * energy * directionX[i] * directionY[i];
     energySum += energy;
