@@ -1,3 +1,4 @@
+// The error boundary around the launch.
 import { render, screen } from '@testing-library/react-native';
 
 import { createFakeBilling } from '../dev/fakeBilling';

@@ -1,6 +1,7 @@
 // Covers the screen, fades in, and closes on going back. Mount it to open it.
 import { StyleSheet } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
+import { durations } from '../constants/theme';
 import { useBackDismissal } from '../hooks/useBackDismissal';
 
 export function ModalLayer({ onClose, style, children }) {
@@ -8,7 +9,7 @@ export function ModalLayer({ onClose, style, children }) {
   return (
     <Animated.View
       aria-modal
-      entering={FadeIn.duration(140)}
+      entering={FadeIn.duration(durations.fade)}
       onAccessibilityEscape={onClose}
       style={[StyleSheet.absoluteFill, style]}
     >

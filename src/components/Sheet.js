@@ -3,7 +3,7 @@ import BottomSheet, { BottomSheetBackdrop, BottomSheetScrollView } from '@gorhom
 import { useEffect, useRef } from 'react';
 import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, radii, spacing } from '../constants/theme';
+import { colors, durations, radii, spacing } from '../constants/theme';
 import { useBackDismissal } from '../hooks/useBackDismissal';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
@@ -11,7 +11,7 @@ import { IconButton } from './IconButton';
 const MAX_SHEET_WIDTH = 520;
 // Leaves sideways drags to the scrolling rows inside the sheet.
 const VERTICAL_DRAG_OFFSETS = [-8, 8];
-const ANIMATION = { duration: 220 };
+const ANIMATION = { duration: durations.slide };
 
 // The dimming is in `color`, because phones do not hit-test a view whose opacity is zero.
 function SheetBackdrop({ color, style, ...backdropProps }) {

@@ -2,7 +2,7 @@
 import { selectionAsync } from 'expo-haptics';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
-import { colors, MIN_TOUCH_SIZE, radii, spacing } from '../constants/theme';
+import { colors, durations, MIN_TOUCH_SIZE, radii, spacing } from '../constants/theme';
 import { RowText } from './RowText';
 import { Touchable } from './Touchable';
 
@@ -11,7 +11,7 @@ const THUMB_TRAVEL = 20;
 /** @param detail optional second line */
 export function SwitchRow({ label, detail, isOn, onChange }) {
   const thumbStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: withTiming(isOn ? THUMB_TRAVEL : 0, { duration: 140 }) }],
+    transform: [{ translateX: withTiming(isOn ? THUMB_TRAVEL : 0, { duration: durations.fade }) }],
   }));
 
   function handlePress() {

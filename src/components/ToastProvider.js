@@ -3,7 +3,7 @@ import { useEffect, useCallback, useState } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, radii, spacing } from '../constants/theme';
+import { colors, durations, radii, spacing } from '../constants/theme';
 import { ToastContext } from '../hooks/useToast';
 import { AppText } from './AppText';
 
@@ -29,7 +29,10 @@ export function ToastProvider({ children }) {
     <ToastContext value={showToast}>
       {children}
       {toast && (
-        <Animated.View entering={FadeIn.duration(140)} style={[styles.toast, { bottom }]}>
+        <Animated.View
+          entering={FadeIn.duration(durations.fade)}
+          style={[styles.toast, { bottom }]}
+        >
           <AppText variant="label" color={colors.inverseText} style={styles.message}>
             {toast.message}
           </AppText>

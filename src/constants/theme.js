@@ -29,6 +29,9 @@ export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
 
 export const radii = { input: 12, tile: 14, card: 18, dialog: 20, sheet: 24, round: 999 };
 
+/** In milliseconds. */
+export const durations = { fade: 140, slide: 220 };
+
 export const MIN_TOUCH_SIZE = 44;
 export const DISABLED_OPACITY = 0.45;
 export const PRESSED_OPACITY = 0.6;

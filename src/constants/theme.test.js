@@ -1,3 +1,4 @@
+// Text contrast of the theme tokens.
 import { wcagContrast } from 'culori';
 import { colors } from './theme';
 

@@ -1,7 +1,7 @@
 // Resolves view settings against an analysis into everything that drawStudyView needs.
 import { selectStrongGuides } from '../analysis/composition/selectStrongGuides';
 import { findThresholds, measureBands } from '../analysis/values';
-import { calculateChroma, convertHexToRgb, convertRgbToLab } from '../color/conversions';
+import { calculateChroma, convertHexToLab } from '../color/conversions';
 import { NOTAN_VALUE_STEPS } from '../constants/limits';
 import { FULL_SCALE_CHROMA } from '../constants/thresholds';
 import { DEFAULT_VIEW_SETTINGS } from '../constants/viewSettings';
@@ -44,7 +44,7 @@ function selectGuide({ compositionMatches }, guideType) {
   return strongGuides.find((match) => match.guideType === guideType) ?? strongGuides[0] ?? null;
 }
 
-const getBandLightness = (band) => convertRgbToLab(convertHexToRgb(band.hex))[0];
+const getBandLightness = (band) => convertHexToLab(band.hex)[0];
 
 /** Estimates the L* that the color `lab` is drawn with. */
 function estimateDrawnLightness(lab, { effectName, thresholds, bands }) {

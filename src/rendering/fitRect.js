@@ -1,8 +1,7 @@
-// Letterboxing.
+// Scales a size into bounds, keeping its aspect ratio and centering it.
 
-/** Returns the largest rect with the aspect ratio of `size` that is centered inside `bounds`. */
-export function fitRect(size, bounds) {
-  const scale = Math.min(bounds.width / size.width, bounds.height / size.height);
+function centerRect(size, bounds, chooseScale) {
+  const scale = chooseScale(bounds.width / size.width, bounds.height / size.height);
   const width = size.width * scale;
   const height = size.height * scale;
   return {
@@ -11,4 +10,14 @@ export function fitRect(size, bounds) {
     width,
     height,
   };
+}
+
+/** Returns the largest such rect that lies inside `bounds`. */
+export function fitRect(size, bounds) {
+  return centerRect(size, bounds, Math.min);
+}
+
+/** Returns the smallest such rect that covers `bounds`. */
+export function coverRect(size, bounds) {
+  return centerRect(size, bounds, Math.max);
 }

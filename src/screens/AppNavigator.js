@@ -2,7 +2,7 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useReducedMotion } from 'react-native-reanimated';
-import { colors } from '../constants/theme';
+import { colors, durations } from '../constants/theme';
 import AnalysingScreen from './AnalysingScreen';
 import CaptureScreen from './CaptureScreen';
 import CompareScreen from './CompareScreen';
@@ -25,7 +25,7 @@ export function AppNavigator({ onReady }) {
   const isMotionReduced = useReducedMotion();
 
   function getTransition(animation) {
-    return { animation: isMotionReduced ? 'none' : animation, animationDuration: 220 };
+    return { animation: isMotionReduced ? 'none' : animation, animationDuration: durations.slide };
   }
 
   return (

@@ -4,7 +4,8 @@ import * as ScreenOrientation from 'expo-screen-orientation';
 import { Dimensions, Image, Platform, Text } from 'react-native';
 import sharp from 'sharp';
 
-import { createFlatImage, measureColorDifference } from '../../tests/support/flatImages';
+import { createFlatImage } from '../../tests/support/flatImages';
+import { getMaxDifference } from '../../tests/support/pixels';
 import { drawLandscape } from '../../tests/support/inputImages';
 import { device } from '../../tests/support/phone/device';
 import { setWindowSize } from '../../tests/support/phone/native/layout';
@@ -121,15 +122,15 @@ describe('working copy', () => {
 
   test('stores the Display P3 bytes (200, 80, 60) as the sRGB bytes (216, 69, 50)', async () => {
     const { sourcePixel, storedPixel } = await importAsDisplayP3([216, 69, 50]);
-    expect(measureColorDifference(sourcePixel, [200, 80, 60])).toBeLessThanOrEqual(1);
-    expect(measureColorDifference(storedPixel, [216, 69, 50])).toBeLessThanOrEqual(1);
+    expect(getMaxDifference(sourcePixel, [200, 80, 60])).toBeLessThanOrEqual(1);
+    expect(getMaxDifference(storedPixel, [216, 69, 50])).toBeLessThanOrEqual(1);
   });
 
   test.each([[[128, 128, 128]], [[60, 170, 90]], [[70, 90, 210]], [[255, 255, 255]]])(
     'restores sRGB %j from Display P3',
     async (srgb) => {
       const { storedPixel } = await importAsDisplayP3(srgb);
-      expect(measureColorDifference(storedPixel, srgb)).toBeLessThanOrEqual(2);
+      expect(getMaxDifference(storedPixel, srgb)).toBeLessThanOrEqual(2);
     },
   );
 

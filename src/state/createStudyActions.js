@@ -7,7 +7,7 @@ import { allocateLocation, removeStudyDirectory } from '../studies/studyDirector
 import { StudyError } from '../studies/StudyError';
 import { studyNameSchema } from '../studies/studyName';
 import { readStudy, updateStudy } from '../studies/studyRecord';
-import { summarizeStudy, withStatus } from '../studies/studySummary';
+import { summarizeStudy, replaceStatus } from '../studies/studySummary';
 import { discardFile } from '../studies/temporaryFiles';
 import { canCreateStudy } from '../studies/tierRules';
 import { createTaskQueue } from './createTaskQueue';
@@ -50,7 +50,7 @@ export function createStudyActions(context, library, isPremium$) {
         return await task(entry);
       } catch (error) {
         const status = STATUS_BY_ERROR_CODE[error.code];
-        if (status) library.updateSummary(withStatus(entry.summary, status));
+        if (status) library.updateSummary(replaceStatus(entry.summary, status));
         throw error.code === 'analysisFailed' ? Object.assign(error, { studyId }) : error;
       }
     });
@@ -106,7 +106,7 @@ export function createStudyActions(context, library, isPremium$) {
         const storedStudy = await readStudy(files, location);
         // The second of two taps on Retry finds the study ready.
         if (storedStudy.status === 'ready') return;
-        library.updateSummary(withStatus(summary, 'analysing'));
+        library.updateSummary(replaceStatus(summary, 'analysing'));
         try {
           const { study, image } = await retryStudy(context, location, storedStudy, options);
           retainImage(studyId, image);

@@ -72,7 +72,7 @@ const INITIAL_STATE = {
 };
 
 // `changes` is the effect on the state. `partialChanges` is the only other state that a kill may
-// leave. `needsNoSpace` marks an operation that must succeed on a full disk, and `lastsForThisRun`
+// leave. `succeedsOnFullDisk` marks an operation that must succeed on a full disk, and `appliesWithoutWrite`
 // one that applies even unwritten. `affectedRole` is the study whose analysis is written.
 const OPERATIONS = [
   {
@@ -91,7 +91,7 @@ const OPERATIONS = [
     name: 'delete',
     run: (store) => store.deleteStudy(ids.ready),
     changes: { ready: undefined },
-    needsNoSpace: true,
+    succeedsOnFullDisk: true,
   },
   {
     name: 'retry',
@@ -104,7 +104,7 @@ const OPERATIONS = [
     run: (store) => readOpenedStudy(store, ids.outdated),
     changes: {},
     affectedRole: 'outdated',
-    needsNoSpace: true,
+    succeedsOnFullDisk: true,
   },
   {
     name: 'threshold save',
@@ -115,13 +115,13 @@ const OPERATIONS = [
     name: 'preference change',
     run: (store) => store.updatePrefs({ lastMode: 'saturation' }),
     changes: { lastMode: 'saturation' },
-    lastsForThisRun: true,
+    appliesWithoutWrite: true,
   },
   {
     name: 'purchase',
     run: (store) => store.purchasePremium(),
     changes: { isPremium: true },
-    lastsForThisRun: true,
+    appliesWithoutWrite: true,
   },
 ];
 
@@ -200,9 +200,13 @@ describe.each(OPERATIONS)('$name', (operation) => {
       const diskAfterOperation = disk.clone();
       wasFull = files.freeDisk();
 
-      expect(wasFull && !operation.needsNoSpace ? [null, 'noSpace'] : [null]).toContain(errorCode);
+      expect(wasFull && !operation.succeedsOnFullDisk ? [null, 'noSpace'] : [null]).toContain(
+        errorCode,
+      );
       const storedState = errorCode ? INITIAL_STATE : finalState;
-      expect(await readState(store)).toEqual(operation.lastsForThisRun ? finalState : storedState);
+      expect(await readState(store)).toEqual(
+        operation.appliesWithoutWrite ? finalState : storedState,
+      );
       const label = `full after ${operationCount} operations`;
       expect(await expectRecovery(diskAfterOperation, operation, label)).toEqual(storedState);
     }

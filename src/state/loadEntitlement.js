@@ -7,7 +7,7 @@ import { StudyError } from '../studies/StudyError';
 import { loadAppRecord } from './loadAppRecord';
 
 /** Rejects with code 'cancelled' or 'unavailable', whatever the adapter threw. */
-async function requestFromStore(sendRequest) {
+async function sendBillingRequest(sendRequest) {
   try {
     return await sendRequest();
   } catch (cause) {
@@ -38,18 +38,18 @@ export async function loadEntitlement({ files, billing }) {
       const timeout = new Promise((resolve) => {
         timer = setTimeout(() => resolve(null), PRICE_TIMEOUT_MS);
       });
-      const price = requestFromStore(() => billing.getPrice()).catch(() => null);
+      const price = sendBillingRequest(() => billing.getPrice()).catch(() => null);
       return Promise.race([price, timeout]).finally(() => clearTimeout(timer));
     },
 
     async purchasePremium() {
-      const { token } = await requestFromStore(() => billing.purchase());
+      const { token } = await sendBillingRequest(() => billing.purchase());
       await grantPremium(token);
     },
 
     /** Resolves with whether the store knows a purchase. It never takes Premium away. */
     async restorePremium() {
-      const token = await requestFromStore(() => billing.restore());
+      const token = await sendBillingRequest(() => billing.restore());
       if (token) await grantPremium(token);
       return Boolean(token);
     },

@@ -74,14 +74,14 @@ export async function loadLibrary(files) {
 
   clearStagingDirectory(files);
   await loadPage(FIRST_PAGE_SIZE);
-  let remainingPages = null;
+  let remainingPagesPromise = null;
 
   return {
     studies$,
     studyCount$,
     isLibraryLoaded$,
     /** The first call starts the background loading. Resolves when every study is listed. */
-    loadAllStudies: () => (remainingPages ??= loadRemainingPages()),
+    loadAllStudies: () => (remainingPagesPromise ??= loadRemainingPages()),
     findEntry: (studyId) => entries.get(studyId),
 
     addStudy(location, summary) {

@@ -11,7 +11,7 @@ import { discardFile } from './temporaryFiles';
 
 const MAP_KINDS = ['value', 'temperature', 'saturation'];
 
-const mapKinds = (getEntry) => Object.fromEntries(MAP_KINDS.map(getEntry));
+const createMapEntries = (getEntry) => Object.fromEntries(MAP_KINDS.map(getEntry));
 const getMapPath = (location, kind) => `${location.directoryPath}${kind}.png`;
 const getMapUri = (files, location, kind) => files.documentUri + getMapPath(location, kind);
 const getAnalysisUri = (files, location) =>
@@ -25,7 +25,7 @@ const analysisRecordSchema = analysisMetadataSchema.passthrough().pipe(analysisS
 
 /** Returns `{ value, temperature, saturation }`. */
 export function getMapDisplayUris(files, location) {
-  return mapKinds((kind) => [kind, files.getDisplayUri(getMapUri(files, location, kind))]);
+  return createMapEntries((kind) => [kind, files.getDisplayUri(getMapUri(files, location, kind))]);
 }
 
 /** The same for a study that is not open, or null unless its record and every map are present. */
@@ -60,7 +60,7 @@ function createAnalysisRecord(location, analysis) {
   return {
     studyId,
     computedAt: new Date().toISOString(),
-    ...mapKinds((kind) => [`${kind}MapPath`, getMapPath(location, kind)]),
+    ...createMapEntries((kind) => [`${kind}MapPath`, getMapPath(location, kind)]),
     ...analysis,
     palette: addStudyId(analysis.palette),
     compositionMatches: addStudyId(analysis.compositionMatches),

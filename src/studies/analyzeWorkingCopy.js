@@ -8,7 +8,7 @@ import { StudyError } from './StudyError';
 
 // The share of this step's progress that has passed once the pixels are sampled, and analysed.
 const SAMPLED_PROGRESS = 0.25;
-const ANALYSED_PROGRESS = 0.85;
+const ANALYZED_PROGRESS = 0.85;
 
 /** Returns an `onProgress` for one step, which spans `start` to `end` of the caller's progress. */
 export function scaleProgress(onProgress, start, end) {
@@ -39,7 +39,7 @@ export async function analyzeWorkingCopy(renderer, image, { signal, onProgress }
     await waitForNextStep();
     const analysis = await analyzeImage(input, {
       signal,
-      onProgress: scaleProgress(onProgress, SAMPLED_PROGRESS, ANALYSED_PROGRESS),
+      onProgress: scaleProgress(onProgress, SAMPLED_PROGRESS, ANALYZED_PROGRESS),
     });
     await waitForNextStep();
     const maps = renderMaps(renderer, image, analysis);

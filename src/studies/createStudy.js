@@ -9,14 +9,12 @@ import { createStudyDirectory, removeStudyDirectory } from './studyDirectories';
 import { StudyError } from './StudyError';
 import { createDefaultName } from './studyName';
 import { STUDY_FILE_NAME } from './studyRecord';
-import { discardFile } from './temporaryFiles';
+import { discardFile, FILE_EXTENSIONS } from './temporaryFiles';
 import { createWorkingCopy } from './workingCopy';
 
 // The progress that has passed once the working copy is made, and once it is analysed.
 const WORKING_COPY_PROGRESS = 0.5;
-const ANALYSED_PROGRESS = 0.95;
-
-const FILE_EXTENSIONS = { jpeg: 'jpg', png: 'png' };
+const ANALYZED_PROGRESS = 0.95;
 
 function createStudyRecord({ id, createdAt, directoryPath }, workingCopy, source) {
   return studySchema.parse({
@@ -64,7 +62,7 @@ async function storeAndAnalyze(context, location, study, workingCopy, { signal, 
       storeWorkingCopy(files, location, study, workingCopy),
       analyzeWorkingCopy(context.renderer, image, {
         signal,
-        onProgress: scaleProgress(onProgress, WORKING_COPY_PROGRESS, ANALYSED_PROGRESS),
+        onProgress: scaleProgress(onProgress, WORKING_COPY_PROGRESS, ANALYZED_PROGRESS),
       }),
     ]);
     const readyStudy = await saveAnalysis(files, location, study, results);

@@ -12,13 +12,13 @@ import { MAX_VALUE_STEPS, MIN_VALUE_STEPS } from '../constants/limits';
 
 export const FORMAT_VERSION = 1;
 
-const dateTime = z.string().datetime();
-const pixelCount = z.number().int().positive();
+const dateTimeSchema = z.string().datetime();
+const pixelCountSchema = z.number().int().positive();
 // Relative to the document directory, and unable to leave it.
-const relativePath = z.string().regex(/^([\w-]+\/)+\w+\.\w+$/);
+const relativePathSchema = z.string().regex(/^([\w-]+\/)+\w+\.\w+$/);
 
 const isAscending = (values) => values.every((value, i) => i === 0 || value >= values[i - 1]);
-const thresholds = z.array(z.number().min(0).max(100)).refine(isAscending);
+const thresholdsSchema = z.array(z.number().min(0).max(100)).refine(isAscending);
 
 const summarySchema = z.object({
   analysisVersion: z.number().int(),
@@ -33,15 +33,15 @@ export const studySchema = z
   .object({
     id: z.string(),
     name: z.string().min(1),
-    createdAt: dateTime,
-    updatedAt: dateTime,
-    imagePath: relativePath,
-    thumbPath: relativePath,
-    width: pixelCount,
-    height: pixelCount,
+    createdAt: dateTimeSchema,
+    updatedAt: dateTimeSchema,
+    imagePath: relativePathSchema,
+    thumbPath: relativePathSchema,
+    width: pixelCountSchema,
+    height: pixelCountSchema,
     source: z.enum(['camera', 'library']),
     status: z.enum(['analysing', 'ready', 'failed']),
-    customThresholds: z.record(z.string(), thresholds),
+    customThresholds: z.record(z.string(), thresholdsSchema),
     summary: z.nullable(summarySchema),
   })
   .refine((study) => study.status !== 'ready' || study.summary !== null);
@@ -49,16 +49,16 @@ export const studySchema = z
 /** The fields that the Analysis record adds to the result of `analyzeImage`. */
 export const analysisMetadataSchema = z.object({
   studyId: z.string(),
-  computedAt: dateTime,
-  valueMapPath: relativePath,
-  temperatureMapPath: relativePath,
-  saturationMapPath: relativePath,
+  computedAt: dateTimeSchema,
+  valueMapPath: relativePathSchema,
+  temperatureMapPath: relativePathSchema,
+  saturationMapPath: relativePathSchema,
 });
 
 export const entitlementSchema = z.object({
   premium: z.boolean(),
   purchaseToken: z.string(),
-  verifiedAt: dateTime,
+  verifiedAt: dateTimeSchema,
 });
 
 export const prefsSchema = z.object({

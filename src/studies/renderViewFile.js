@@ -2,9 +2,7 @@
 import { drawExport } from '../rendering/exportLayouts';
 import { renderToBytes } from '../rendering/renderToBytes';
 import { getBounds } from '../rendering/sizes';
-import { writeTemporaryFile } from './temporaryFiles';
-
-const FILE_EXTENSIONS = { png: 'png', jpeg: 'jpg' };
+import { FILE_EXTENSIONS, writeTemporaryFile } from './temporaryFiles';
 
 /** Bands are flat colors, which PNG keeps exact and small; everything else is photographic. */
 function selectFormat(views) {

@@ -2,7 +2,7 @@
 import { markStudyFailed, saveAnalysis } from './analysisRecord';
 import { analyzeWorkingCopy, decodeWorkingCopy, scaleProgress } from './analyzeWorkingCopy';
 
-const ANALYSED_PROGRESS = 0.9;
+const ANALYZED_PROGRESS = 0.9;
 
 /** Resolves with `{ study, image }`; the caller disposes `image`. A rejection leaves it failed. */
 export async function retryStudy(context, location, study, { signal, onProgress }) {
@@ -12,7 +12,7 @@ export async function retryStudy(context, location, study, { signal, onProgress 
   try {
     const results = await analyzeWorkingCopy(context.renderer, image, {
       signal,
-      onProgress: scaleProgress(onProgress, 0, ANALYSED_PROGRESS),
+      onProgress: scaleProgress(onProgress, 0, ANALYZED_PROGRESS),
     });
     storedStudy = await saveAnalysis(files, location, study, results);
     signal?.throwIfAborted();

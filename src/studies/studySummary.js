@@ -17,7 +17,7 @@ export function findDisplayUri(files, path) {
 }
 
 /** Returns `summary` with a status other than 'ready', which has no results. */
-export function withStatus(summary, status) {
+export function replaceStatus(summary, status) {
   return { ...summary, ...NO_RESULTS, status };
 }
 
@@ -26,8 +26,8 @@ export function summarizeStudy(files, study) {
   const { analysisVersion, ...results } = study.summary ?? {};
   const thumbnailUri = findDisplayUri(files, study.thumbPath);
   const summary = { id, name, createdAt, width, height, status, thumbnailUri, ...results };
-  if (!files.exists(files.documentUri + study.imagePath)) return withStatus(summary, 'damaged');
-  return status === 'ready' ? summary : withStatus(summary, status);
+  if (!files.exists(files.documentUri + study.imagePath)) return replaceStatus(summary, 'damaged');
+  return status === 'ready' ? summary : replaceStatus(summary, status);
 }
 
 /** Shows what can be recovered, so that the painter can tell which study it is. */
@@ -44,7 +44,7 @@ function summarizeUnreadableStudy(files, location, { status, json }) {
     height: 1,
     thumbnailUri: thumbnailName ? findDisplayUri(files, directoryPath + thumbnailName) : null,
   };
-  return withStatus(summary, status === 'newerFormat' ? 'newerFormat' : 'damaged');
+  return replaceStatus(summary, status === 'newerFormat' ? 'newerFormat' : 'damaged');
 }
 
 /** For launch only: a study that is not ready by then is one whose analysis did not finish. */

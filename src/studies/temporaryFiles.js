@@ -6,6 +6,8 @@ const TEMPORARY_DIRECTORY = 'temporary/';
 const MANIPULATOR_DIRECTORY = 'ImageManipulator/';
 const PICKER_DIRECTORY = 'ImagePicker/';
 
+export const FILE_EXTENSIONS = { jpeg: 'jpg', png: 'png' };
+
 let temporaryFileCount = 0;
 
 /** Resolves with a URI that no earlier file had, since image components cache by URI. */
@@ -18,12 +20,12 @@ export async function writeTemporaryFile(files, extension, bytes) {
   return uri;
 }
 
-/** Removes a file or directory that the next launch removes too, so a failure is not reported. */
+/** Removes a file or directory in the cache, and never throws. */
 export function discardFile(files, uri) {
   try {
     files.remove(uri);
   } catch {
-    // See above: the launch cleanup repeats the removal.
+    // The next launch repeats the removal.
   }
 }
 

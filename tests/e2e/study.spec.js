@@ -148,8 +148,10 @@ test('a large Library mounts no more cards while another screen covers it', asyn
   await addStudyCopies(page, 100);
   await pressControl(page, 'Patterns');
   await page.getByRole('button', { name: /^Low key/ }).waitFor();
-  // The list measures itself after a resize.
+  // The list measures itself, and mounts cards, in the frames after a resize.
   await page.setViewportSize({ width: 400, height: 844 });
-  await page.waitForTimeout(500);
+  await page.evaluate(async () => {
+    for (let i = 0; i < 10; i++) await new Promise(requestAnimationFrame);
+  });
   expect(await page.locator('[aria-label^="Copy "]').count()).toBeLessThan(30);
 });

@@ -1,4 +1,5 @@
 // The one-page study sheet: name, labelled views, palette and wheel.
+import { findMaximumBy } from '../../analysis/arithmetic';
 import { describeHarmony } from '../../analysis/describeHarmony';
 import { colors } from '../../constants/theme';
 import { GUIDE_LABELS, MODE_LABELS, VALUE_KEY_LABELS } from '../../content/labels';
@@ -41,9 +42,10 @@ function selectLargestGrid(options) {
   const columnCounts = Array.from({ length: options.viewCount }, (_, i) => i + 1).filter(
     (columnCount) => options.viewCount % columnCount === 0,
   );
-  return PAGE_SIZES.flatMap((pageSize) =>
+  const grids = PAGE_SIZES.flatMap((pageSize) =>
     columnCounts.map((columnCount) => measureGrid(pageSize, columnCount, options)),
-  ).reduce((largest, grid) => (grid.tile.width > largest.tile.width ? grid : largest));
+  );
+  return findMaximumBy(grids, (grid) => grid.tile.width);
 }
 
 export function layoutSheetPage(options) {
@@ -65,7 +67,7 @@ export function layoutSheetPage(options) {
   };
 }
 
-function describeView({ mode, effectName, bands, guide }) {
+function formatTileLabel({ mode, effectName, bands, guide }) {
   const label = MODE_LABELS[mode];
   if (effectName === 'bands' && bands.length > 1) return `${label} · ${bands.length} steps`;
   if (effectName === 'relativeTemperature') return `${label} · relative`;
@@ -98,7 +100,7 @@ function drawTiles(renderer, canvas, { tileRects, cellWidth }, { image, views })
   views.forEach((view, index) => {
     const rect = tileRects[index];
     drawStudyView(renderer, canvas, { image, view, rect });
-    drawText(renderer, canvas, describeView(view), {
+    drawText(renderer, canvas, formatTileLabel(view), {
       x: rect.x + rect.width / 2,
       alignment: 'center',
       top: rect.y + rect.height + 6,

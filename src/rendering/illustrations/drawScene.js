@@ -2,6 +2,7 @@
 // A shape is `{ path (SVG), fill, opacity?, blur?, strokeWidth?, inner? }` or a group
 // `{ shapes, x?, y?, rotation?, scale?, scaleX?, scaleY? }`. `inner` shapes are clipped to `path`.
 // A fill is a color, `{ from, to, colors }` (linear) or `{ center, radius, colors }` (radial).
+import { coverRect } from '../fitRect';
 import { createFillPaint, createStrokePaint } from '../paints';
 import { withDisposal } from '../withDisposal';
 
@@ -59,14 +60,9 @@ function drawPathShape(renderer, canvas, shape) {
 
 /** Covers `rect` with the middle of `scene`, and draws nothing outside. */
 export function drawScene(renderer, canvas, { scene, rect }) {
-  const scale = Math.max(rect.width / SCENE_SIZE.width, rect.height / SCENE_SIZE.height);
+  const { x, y, width } = coverRect(SCENE_SIZE, rect);
   canvas.save();
   canvas.clipRect(rect, renderer.skia.ClipOp.Intersect, false);
-  drawGroup(renderer, canvas, {
-    shapes: scene,
-    x: rect.x + (rect.width - SCENE_SIZE.width * scale) / 2,
-    y: rect.y + (rect.height - SCENE_SIZE.height * scale) / 2,
-    scale,
-  });
+  drawGroup(renderer, canvas, { shapes: scene, x, y, scale: width / SCENE_SIZE.width });
   canvas.restore();
 }

@@ -21,7 +21,7 @@ beforeAll(async () => {
   study = await createRenderedStudy(renderer, createStripes(RGBS));
 });
 
-function expectOnlyStripeToStandOut(stripeIndex, viewSettings, highlight) {
+function expectOnlyStripeHighlighted(stripeIndex, viewSettings, highlight) {
   const plain = readStripes(study.renderView(viewSettings), RGBS.length);
   const highlighted = readStripes(study.renderView({ ...viewSettings, highlight }), RGBS.length);
   const [selection] = highlighted.splice(stripeIndex, 1);
@@ -40,12 +40,12 @@ describe.each([0, 1, 2])(
     test.each(MODES)('as a palette color in %s', (mode) => {
       const hex = convertRgbToHex(RGBS[stripeIndex]);
       const index = study.analysis.palette.findIndex((color) => color.hex === hex);
-      expectOnlyStripeToStandOut(stripeIndex, { mode }, { kind: 'paletteColor', index });
+      expectOnlyStripeHighlighted(stripeIndex, { mode }, { kind: 'paletteColor', index });
     });
 
     test.each([0, 0.5])('as a band with simplifyAmount %d', (simplifyAmount) => {
       const highlight = { kind: 'band', index: stripeIndex };
-      expectOnlyStripeToStandOut(stripeIndex, { mode: 'values', simplifyAmount }, highlight);
+      expectOnlyStripeHighlighted(stripeIndex, { mode: 'values', simplifyAmount }, highlight);
     });
   },
 );

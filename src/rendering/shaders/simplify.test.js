@@ -61,17 +61,20 @@ test('the shapes are the same at twice the output size', () => {
   expect(measureMismatch(reduced, small)).toBeLessThan(0.03);
 });
 
-test.each([0.5, 1])('at %d, edges stay put and specks go, out to the borders', async (amount) => {
-  const getMass = (x) => (x < 50 ? DARK : x < 110 ? LIGHT : MIDDLE);
-  const isSpeck = (x, y) => x % 20 === 0 && y % 20 === 0;
-  const bitmap = createBitmap(SIDE, SIDE, (x, y) =>
-    isSpeck(x, y) ? getMass(SIDE - x) : getMass(x),
-  );
-  const { renderView } = await createRenderedStudy(renderer, bitmap);
-  expect(
-    measureMismatch(renderView(createSettings(amount)), createBitmap(SIDE, SIDE, getMass)),
-  ).toBe(0);
-});
+test.each([0.5, 1])(
+  'at %d, edges keep their position and isolated pixels are removed, out to the borders',
+  async (amount) => {
+    const getMass = (x) => (x < 50 ? DARK : x < 110 ? LIGHT : MIDDLE);
+    const isSpeck = (x, y) => x % 20 === 0 && y % 20 === 0;
+    const bitmap = createBitmap(SIDE, SIDE, (x, y) =>
+      isSpeck(x, y) ? getMass(SIDE - x) : getMass(x),
+    );
+    const { renderView } = await createRenderedStudy(renderer, bitmap);
+    expect(
+      measureMismatch(renderView(createSettings(amount)), createBitmap(SIDE, SIDE, getMass)),
+    ).toBe(0);
+  },
+);
 
 test.each([3, 9])('a soft edge from dark to light gets no halo in %i steps', async (valueSteps) => {
   const bitmap = createBitmap(SIDE, SIDE, (x, y) => {

@@ -1,3 +1,4 @@
+// Cancel, failures and Retry during an import.
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { drawLandscape } from '../../../tests/support/inputImages';

@@ -1,4 +1,6 @@
+// The stage, palette, easel tools, zoom and Premium modes of the Study screen.
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { requireNativeModule } from 'expo';
 import { ScrollView } from 'react-native';
 
 import { decodeImageFile, getChannelSpread, readColorAt } from '../../../tests/support/imagePixels';
@@ -70,6 +72,13 @@ describe('the palette', () => {
     await pressControl('Copy #C8281E');
     await screen.findByText('Copied #C8281E');
     expect(device.clipboardText).toBe('#C8281E');
+  });
+
+  test('gives a light haptic on copying', async () => {
+    await renderRedAndBlue();
+    const playImpact = jest.spyOn(requireNativeModule('ExpoHaptics'), 'impactAsync');
+    await pressControl('Copy #C8281E');
+    await waitFor(() => expect(playImpact).toHaveBeenCalledWith('light'));
   });
 
   test('dims everything but a tapped color', async () => {
@@ -200,5 +209,7 @@ test('deleting returns to the Library', async () => {
 test('a panel opens Learn at its mode', async () => {
   await renderRedAndBlue({ modeLabel: 'Saturation' });
   await pressControl('How to read saturation', 'link');
-  expect(await screen.findByRole('button', { name: /^Saturation/, expanded: true })).toBeTruthy();
+  expect(
+    await screen.findByRole('button', { name: /^Saturation/, expanded: true }),
+  ).toBeOnTheScreen();
 });

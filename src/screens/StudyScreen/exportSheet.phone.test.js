@@ -1,3 +1,4 @@
+// The Export sheet and the files that it produces.
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { decodeImageFile, getChannelSpread, readColorAt } from '../../../tests/support/imagePixels';

@@ -1,3 +1,4 @@
+// Selection and clamping of a dragged threshold.
 import { findNearestThresholdIndex, moveThreshold } from './moveThreshold';
 
 test('a drag picks the nearest threshold', () => {

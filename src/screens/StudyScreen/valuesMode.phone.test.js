@@ -1,3 +1,4 @@
+// The controls of the Values mode.
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { listFlatColors, readColorAt } from '../../../tests/support/imagePixels';
@@ -25,7 +26,7 @@ function renderValues(options) {
   });
 }
 
-async function findThresholdValue(name = 'Threshold 1') {
+async function findAdjustableValue(name = 'Threshold 1') {
   return (await screen.findByRole('adjustable', { name })).props['aria-valuenow'];
 }
 
@@ -92,39 +93,39 @@ test('Simplify removes a speck', async () => {
 test('a screen reader can raise Simplify', async () => {
   await renderValues();
   await adjustWithScreenReader('Simplify', 'increment');
-  await waitFor(async () => expect(await findThresholdValue('Simplify')).toBe(10));
+  await waitFor(async () => expect(await findAdjustableValue('Simplify')).toBe(10));
 });
 
 describe('thresholds', () => {
   test('follow a drag', async () => {
     await renderValues({ isPremium: true });
-    const initialValue = await findThresholdValue();
+    const initialValue = await findAdjustableValue();
     await dragHorizontally('Thresholds', 140, 140 - 78);
-    await waitFor(async () => expect(await findThresholdValue()).toBe(initialValue - 20));
+    await waitFor(async () => expect(await findAdjustableValue()).toBe(initialValue - 20));
   });
 
   test('are saved with the study', async () => {
     const { restartApp, store } = await renderValues({ isPremium: true });
     const saveThresholds = jest.spyOn(store, 'saveCustomThresholds');
-    const initialValue = await findThresholdValue();
+    const initialValue = await findAdjustableValue();
     await adjustWithScreenReader('Threshold 1', 'increment');
     await saveThresholds.mock.results[0].value;
     await restartApp();
     await openStudy('Subject');
-    expect(await findThresholdValue()).toBe(initialValue + 2);
+    expect(await findAdjustableValue()).toBe(initialValue + 2);
   });
 
   test('return to the method after a reset', async () => {
     await renderValues({ isPremium: true });
-    const initialValue = await findThresholdValue();
+    const initialValue = await findAdjustableValue();
     await dragHorizontally('Thresholds', 140, 60);
     await pressControl('Reset thresholds');
-    await waitFor(async () => expect(await findThresholdValue()).toBe(initialValue));
+    await waitFor(async () => expect(await findAdjustableValue()).toBe(initialValue));
   });
 
   test('open the Paywall when dragged on the free tier', async () => {
     await renderValues();
-    await findThresholdValue('Threshold 1, Premium');
+    await findAdjustableValue('Threshold 1, Premium');
     await dragHorizontally('Thresholds', 140, 60);
     expect(await screen.findByText('See the whole structure')).toBeOnTheScreen();
   });

@@ -2,7 +2,8 @@
 import sharp from 'sharp';
 
 import { decodeImageFile, readColorAt } from '../../../tests/support/imagePixels';
-import { createFlatImage, measureColorDifference } from '../../../tests/support/flatImages';
+import { createFlatImage } from '../../../tests/support/flatImages';
+import { getMaxDifference } from '../../../tests/support/pixels';
 import { createImportContext, importFile, pickFile } from '../../../tests/support/importHarness';
 import { createCropPreview, createWorkingCopy } from '.';
 
@@ -12,7 +13,7 @@ const WHITE = [255, 255, 255];
 const TRANSPARENT = [0, 0, 0, 0];
 
 function expectCenterColor(image, expectedRgb, tolerance = 3) {
-  const difference = measureColorDifference(readColorAt(image, CENTER), expectedRgb);
+  const difference = getMaxDifference(readColorAt(image, CENTER), expectedRgb);
   expect(difference).toBeLessThanOrEqual(tolerance);
 }
 
@@ -57,7 +58,7 @@ test.each(['jpeg', 'png'])('stores a Display P3 %s as sRGB values', async (forma
   const { bytes, thumbnailBytes } = await importFile(await source.toBuffer());
   for (const fileBytes of [bytes, thumbnailBytes]) {
     const storedPixels = await sharp(fileBytes, { ignoreIcc: true }).raw().toBuffer();
-    expect(measureColorDifference(RED, storedPixels)).toBeLessThanOrEqual(3);
+    expect(getMaxDifference(RED, storedPixels)).toBeLessThanOrEqual(3);
   }
 });
 
@@ -69,7 +70,7 @@ test('converts the crop preview of a Display P3 photo when it reuses that file',
   const { imageUri } = await createWorkingCopy(context, { pickedImage, crop: null, previewFile });
   const bytes = await context.services.files.readBytes(imageUri);
   const storedPixels = await sharp(bytes, { ignoreIcc: true }).raw().toBuffer();
-  expect(measureColorDifference(RED, storedPixels)).toBeLessThanOrEqual(3);
+  expect(getMaxDifference(RED, storedPixels)).toBeLessThanOrEqual(3);
 });
 
 test('takes the first frame of an animated GIF', async () => {

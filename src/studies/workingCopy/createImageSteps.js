@@ -3,7 +3,7 @@ import { decodeImage } from '../../rendering/decodeImage';
 import { renderToBytes } from '../../rendering/renderToBytes';
 import { withDisposal } from '../../rendering/withDisposal';
 import { StudyError } from '../StudyError';
-import { discardFile, writeTemporaryFile } from '../temporaryFiles';
+import { discardFile, FILE_EXTENSIONS, writeTemporaryFile } from '../temporaryFiles';
 import { hasTransparentPixels } from './hasTransparentPixels';
 import { inspectImageFile } from './inspectImageFile';
 
@@ -45,7 +45,7 @@ export function createImageSteps({ services, renderer }) {
     });
     if (!bytes) return file;
 
-    const uri = await writeTemporaryFile(files, format === 'png' ? 'png' : 'jpg', bytes);
+    const uri = await writeTemporaryFile(files, FILE_EXTENSIONS[format], bytes);
     createdUris.push(uri);
     return { uri, width, height, format, isSrgb: true };
   }

@@ -2,7 +2,8 @@
 import sharp from 'sharp';
 
 import { readColorAt } from '../../../tests/support/imagePixels';
-import { createFlatImage, measureColorDifference } from '../../../tests/support/flatImages';
+import { createFlatImage } from '../../../tests/support/flatImages';
+import { getMaxDifference } from '../../../tests/support/pixels';
 import { importFile } from '../../../tests/support/importHarness';
 import { drawShapes } from '../../../tests/support/inputImages';
 import { MAX_DECODED_PIXEL_COUNT } from '../../constants/limits';
@@ -26,7 +27,7 @@ async function drawQuadrants(orientation = 1) {
 function listQuadrantColors(image) {
   return QUADRANT_CENTERS.map((position) =>
     Object.keys(COLORS).find(
-      (name) => measureColorDifference(COLORS[name], readColorAt(image, position)) < 40,
+      (name) => getMaxDifference(COLORS[name], readColorAt(image, position)) < 40,
     ),
   );
 }

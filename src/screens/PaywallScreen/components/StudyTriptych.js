@@ -7,20 +7,13 @@ import { useOpenedStudy } from '../../../hooks/useOpenedStudy';
 import { useStore } from '../../../hooks/useStore';
 import { createView } from '../../../rendering/createView';
 import { drawStudyView } from '../../../rendering/drawStudyView';
+import { coverRect } from '../../../rendering/fitRect';
 
 const PANEL_SETTINGS = [
   { mode: 'original' },
   { mode: 'values', thresholdMethod: 'natural', simplifyAmount: 0.2 },
   { mode: 'saturation' },
 ];
-
-/** Returns the smallest centered rect with the aspect ratio of `imageSize` that covers `size`. */
-function getCoverRect(imageSize, size) {
-  const scale = Math.max(size.width / imageSize.width, size.height / imageSize.height);
-  const width = imageSize.width * scale;
-  const height = imageSize.height * scale;
-  return { x: (size.width - width) / 2, y: (size.height - height) / 2, width, height };
-}
 
 export function StudyTriptych({ studyId, style }) {
   const { openedStudy } = useOpenedStudy(studyId);
@@ -40,7 +33,7 @@ function PanelDrawing({ openedStudy: { study, analysis, image }, viewSettings })
   const drawPanel = useCallback(
     (canvas, size) => {
       const view = createView(analysis, viewSettings);
-      drawStudyView(renderer, canvas, { image, view, rect: getCoverRect(study, size) });
+      drawStudyView(renderer, canvas, { image, view, rect: coverRect(study, size) });
     },
     [renderer, study, analysis, image, viewSettings],
   );

@@ -7,11 +7,12 @@ import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { Touchable } from '../../../components/Touchable';
 import { colors, radii, spacing } from '../../../constants/theme';
+import { formatPercentage } from '../../../content/formatText';
 import { GUIDE_LABELS } from '../../../content/labels';
 import { NO_GUIDE_MESSAGE } from '../../../studies/describeView';
 import { EmptyPanel } from './EmptyPanel';
 import { LearnLink } from './LearnLink';
-import { formatScore, ScoreRow } from './ScoreRow';
+import { ScoreRow } from './ScoreRow';
 
 export function CompositionPanel({ studyState }) {
   const { analysis, viewSettings$, view$, changeSettings } = studyState;
@@ -41,7 +42,7 @@ export function CompositionPanel({ studyState }) {
             <Touchable
               key={guideType}
               role="radio"
-              aria-label={`${GUIDE_LABELS[guideType]}, ${formatScore(score)}. ${sentence}`}
+              aria-label={`${GUIDE_LABELS[guideType]}, ${formatPercentage(score)}. ${sentence}`}
               aria-checked={isDrawn}
               onPress={() => changeSettings({ guideType })}
               style={[styles.guide, isDrawn && styles.drawnGuide]}

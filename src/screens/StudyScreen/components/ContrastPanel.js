@@ -4,15 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { colors, radii, spacing } from '../../../constants/theme';
+import { capitalizeText, formatPercentage } from '../../../content/formatText';
 import { describeRegionPosition, NO_CONTRAST_MESSAGE } from '../../../studies/describeView';
 import { panelStyles } from '../styles';
 import { EmptyPanel } from './EmptyPanel';
 import { LearnLink } from './LearnLink';
-import { formatScore, ScoreRow } from './ScoreRow';
-
-function capitalizePhrase(phrase) {
-  return phrase[0].toUpperCase() + phrase.slice(1);
-}
+import { ScoreRow } from './ScoreRow';
 
 export function ContrastPanel({ studyState: { analysis, viewSettings$ } }) {
   const isFlipped = useSelector(viewSettings$.isFlipped);
@@ -37,7 +34,7 @@ export function ContrastPanel({ studyState: { analysis, viewSettings$ } }) {
           <View
             key={region.rank}
             accessible
-            aria-label={`Ring ${region.rank}, ${position}, ${formatScore(region.strength)}`}
+            aria-label={`Ring ${region.rank}, ${position}, ${formatPercentage(region.strength)}`}
             style={styles.region}
           >
             <View style={styles.rankBadge}>
@@ -46,7 +43,7 @@ export function ContrastPanel({ studyState: { analysis, viewSettings$ } }) {
               </AppText>
             </View>
             <View style={panelStyles.fill}>
-              <ScoreRow label={capitalizePhrase(position)} score={region.strength} />
+              <ScoreRow label={capitalizeText(position)} score={region.strength} />
             </View>
           </View>
         );

@@ -5,9 +5,9 @@ import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { HarmonyWheel } from '../../../components/HarmonyWheel';
 import { spacing } from '../../../constants/theme';
+import { formatPercentage } from '../../../content/formatText';
 import { HARMONY_LABELS } from '../../../content/labels';
 import { LearnLink } from './LearnLink';
-import { formatScore } from './ScoreRow';
 
 const WHEEL_DIAMETER = 176;
 // At normal text size; a narrower card puts the text under the wheel.
@@ -23,7 +23,7 @@ export function HarmonyCard({ analysis }) {
         <View style={[styles.texts, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
           <AppText variant="cardTitle">{title}</AppText>
           <AppText variant="note" isSecondary>
-            {formatScore(analysis.harmonyFit)} fit
+            {formatPercentage(analysis.harmonyFit)} fit
           </AppText>
           <AppText style={styles.sentence}>{sentence}</AppText>
         </View>

@@ -1,5 +1,6 @@
 // Three facts about the unaltered picture.
 import { StyleSheet, View } from 'react-native';
+import { findMaximumBy } from '../../../analysis/arithmetic';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { colors, radii, spacing } from '../../../constants/theme';
@@ -9,9 +10,7 @@ import { panelStyles } from '../styles';
 import { LearnLink } from './LearnLink';
 
 function formatLargestShare(shares) {
-  const { name, percentage } = shares.reduce((largest, share) =>
-    share.percentage > largest.percentage ? share : largest,
-  );
+  const { name, percentage } = findMaximumBy(shares, (share) => share.percentage);
   return `${percentage}% ${name}`;
 }
 

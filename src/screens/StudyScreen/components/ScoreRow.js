@@ -3,11 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { MeterBar } from '../../../components/MeterBar';
 import { spacing } from '../../../constants/theme';
+import { formatPercentage } from '../../../content/formatText';
 import { panelStyles } from '../styles';
-
-export function formatScore(score) {
-  return `${Math.round(score * 100)}%`;
-}
 
 /** @param score from 0 to 1 */
 export function ScoreRow({ label, score }) {
@@ -18,7 +15,7 @@ export function ScoreRow({ label, score }) {
       </AppText>
       <MeterBar fraction={score} style={styles.meter} />
       <AppText variant="rowTitle" style={panelStyles.number}>
-        {formatScore(score)}
+        {formatPercentage(score)}
       </AppText>
     </View>
   );

@@ -3,16 +3,13 @@ import { useSelector } from '@legendapp/state/react';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
-import { ShareLegend } from '../../../components/ShareLegend';
-import { ProportionBar } from '../../../components/ProportionBar';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { SwitchRow } from '../../../components/SwitchRow';
-import { colors, radii, spacing } from '../../../constants/theme';
+import { TemperatureBar } from '../../../components/TemperatureBar';
+import { spacing } from '../../../constants/theme';
 import { getTemperatureShares } from '../../../studies/describeView';
 import { panelStyles } from '../styles';
 import { LearnLink } from './LearnLink';
-
-const SHARE_COLORS = [colors.warm, colors.chartNeutral, colors.cool];
 
 const BASIS_OPTIONS = [
   { value: 'hue', label: 'By hue' },
@@ -36,14 +33,7 @@ export function TemperaturePanel({ studyState: { analysis, viewSettings$, change
         isOn={hasOverlay}
         onChange={(isOn) => changeSettings({ hasTemperatureOverlay: isOn })}
       />
-      <ProportionBar
-        segments={shares.map(({ percentage }, index) => ({
-          hex: SHARE_COLORS[index],
-          weight: percentage,
-        }))}
-        style={styles.bar}
-      />
-      <ShareLegend shares={shares} />
+      <TemperatureBar shares={shares} />
       <SegmentedControl
         label="Temperature basis"
         options={BASIS_OPTIONS}
@@ -62,7 +52,6 @@ export function TemperaturePanel({ studyState: { analysis, viewSettings$, change
 }
 
 const styles = StyleSheet.create({
-  bar: { height: 12, gap: 2, borderRadius: radii.round },
   basis: { alignSelf: 'flex-start', marginTop: spacing.xs },
   link: { marginTop: -spacing.sm },
 });

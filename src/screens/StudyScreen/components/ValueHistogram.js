@@ -7,6 +7,7 @@ import { getAdjustableProps } from '../../../components/getAdjustableProps';
 import { HorizontalDragArea } from '../../../components/HorizontalDragArea';
 import { Icon } from '../../../components/Icon';
 import { colors, MIN_TOUCH_SIZE, radii } from '../../../constants/theme';
+import { formatControlLabel } from '../../../content/formatText';
 import { useIsPremium } from '../../../hooks/useIsPremium';
 import { requiresPremium } from '../../../studies/tierRules';
 import { findNearestThresholdIndex, moveThreshold } from '../moveThreshold';
@@ -65,7 +66,7 @@ export function ValueHistogram({ studyState, hasThresholds }) {
           key={index}
           style={[styles.handle, { left: `${threshold}%` }]}
           {...getAdjustableProps({
-            label: `Threshold ${index + 1}${isLocked ? ', Premium' : ''}`,
+            label: formatControlLabel(`Threshold ${index + 1}`, isLocked),
             percentage: threshold,
             onStep: (direction) => stepThreshold(index, direction),
           })}
