@@ -6,7 +6,7 @@ import { drawOutlinedPolylines } from './drawOutlinedStroke';
 // In drawing order.
 const LINE_STYLES = {
   secondary: { width: 1.1, outlineWidth: 0.5, opacity: 0.6 },
-  primary: { width: 2.2, outlineWidth: 0.8 },
+  primary: { width: 2.4, outlineWidth: 1.2 },
 };
 
 const FOCAL_MARKER_DISCS = [
