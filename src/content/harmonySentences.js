@@ -53,7 +53,7 @@ export const HUE_NAMES = [
   {
     endAngle: 148,
     name: 'yellow-green',
-    variants: [GRAY_GREEN, { name: 'olive green', maxLightness: 58, maxChroma: 32 }],
+    variants: [GRAY_GREEN, { name: 'moss green', maxLightness: 58, maxChroma: 32 }],
   },
   { endAngle: 202, name: 'green', variants: [GRAY_GREEN] },
   { endAngle: 225, name: 'blue-green', variants: [BLUE_GRAY] },
