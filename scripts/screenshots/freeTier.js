@@ -52,7 +52,7 @@ export async function captureFreeTier(session) {
 
   await showLibrary();
   await pressControl('Patterns');
-  await scrollToHeading(/harmon/i);
+  await scrollToHeading('Composition guides');
   await saveScreenshot('patterns-locked-guides');
   await pressControl('Back');
   await pressControl('Settings');
