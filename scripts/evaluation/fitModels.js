@@ -1,9 +1,12 @@
 // Fits the logistic models of all guides: the best candidate of a guide should predict its label.
 import { calculateMeanAndDeviation, sumValues } from '../../src/analysis/arithmetic';
 import { computeSigmoid } from '../../src/analysis/composition/matchGuide';
+import { computeMean } from '../../src/analysis/composition/math';
 
-// The L2 penalty on the weights of standardized measures.
-const REGULARIZATION = 4;
+// The L2 penalty pulls the weights of a model's standardized measures toward this fraction of their
+// mean. Every measure is signed to be evidence, so equal weights are a better prior than zero.
+const POOLING_FRACTION = 0.9;
+const REGULARIZATION = 15;
 const ITERATION_COUNT = 250;
 const INITIAL_STEP_SIZE = 0.15;
 const FINAL_SHARPNESS = 8;
@@ -60,8 +63,9 @@ function accumulateGradient({ candidates, isPresent, weight, margin }, sharpness
 
 /** Takes one RMSProp step, then clips the weights at 0 so that no measure works against its name. */
 function updateParameters({ parameters, gradient, meanSquares }, stepSize) {
+  const priorWeight = POOLING_FRACTION * computeMean(parameters.slice(1));
   parameters.forEach((value, i) => {
-    const slope = gradient[i] + (i > 0 ? REGULARIZATION * value : 0);
+    const slope = gradient[i] + (i > 0 ? REGULARIZATION * (value - priorWeight) : 0);
     meanSquares[i] = 0.95 * meanSquares[i] + 0.05 * slope * slope;
     const updated = value - (stepSize * slope) / (Math.sqrt(meanSquares[i]) + 1);
     parameters[i] = i > 0 ? Math.max(0, updated) : updated;

@@ -7,14 +7,15 @@ import { fitModels } from './fitModels';
 /** The fit uses the drawn examples of the seeds below this; tests use later ones. */
 export const FITTED_SEED_COUNT = 20;
 
-// A present guide outweighs an absent one, which puts the best F1 near a score of 0.5. Sets of
-// under SMALL_SET_SIZE images count for more, or the paintings would vanish among the photographs.
+// F1 peaks at a probability of F1 / 2. A present label that weighs (2 - F1) / F1 moves that peak to
+// a score of 0.5, so the more accurate guides get less. Sets of under SMALL_SET_SIZE images count
+// for more, or the paintings would vanish among the photographs.
 // A drawn example has to score well above 0.5, hence its margin.
 const SMALL_SET_SIZE = 100;
 const LABEL_WEIGHTS = {
-  largeSet: { present: 2.3, absent: 1 },
+  largeSet: { present: 2.3, absent: 1, presentByGuide: { ruleOfThirds: 1.6, symmetry: 1.8 } },
   smallSet: { present: 8.5, absent: 3 },
-  drawn: { present: 2, absent: 0.5, presentMargin: 1.3 },
+  drawn: { present: 4, absent: 0.5, presentMargin: 1.3 },
 };
 
 function listLabels(example, weights, foldIndex) {
@@ -22,7 +23,10 @@ function listLabels(example, weights, foldIndex) {
     example[label].map((guideType) => ({
       candidates: example.candidates[guideType],
       isPresent: label === 'present',
-      weight: weights[label],
+      weight:
+        label === 'present'
+          ? (weights.presentByGuide?.[guideType] ?? weights.present)
+          : weights.absent,
       margin: label === 'present' ? (weights.presentMargin ?? 0) : 0,
       foldIndex,
     })),

@@ -91,7 +91,8 @@ export function findRidgePixels({ width, height, magnitude, weight, directionX, 
       if (sine > SINE_OF_22_5_DEGREES) across -= 1;
       else if (sine < -SINE_OF_22_5_DEGREES) across += 1;
       const value = magnitude[i];
-      if (value >= magnitude[i + across] && value >= magnitude[i - across]) indices.push(i);
+      // One comparison is strict, or an edge exactly between two pixels would count twice.
+      if (value >= magnitude[i + across] && value > magnitude[i - across]) indices.push(i);
     }
   }
   return indices;

@@ -47,8 +47,7 @@ export function summarizeLayout(features) {
   const { lightness, detail, mediumDetail } = readers;
   const lightnessScale = calculateMeanAndDeviation(coarse.lightness).deviation + 2;
   const edgeProminence = measureEdgeProminence(features.mediumEdges);
-  const measureSharpness = (left, right) =>
-    computeLogRatio(detail(left, 0, right, 1), mediumDetail(left, 0, right, 1), 0.3);
+  const measureSharpness = (...box) => computeLogRatio(detail(...box), mediumDetail(...box), 0.3);
   const sideLightness = Math.max(lightness(0, 0, 0.25, 0.8), lightness(0.75, 0, 1, 0.8));
   const reflection = findHighest(horizontalAxes, (axis) => axis.gradientPeak + axis.slantMatch);
   // A long contour is traced from many seeds, so each trace counts by the inverse of its length.
@@ -60,7 +59,12 @@ export function summarizeLayout(features) {
     // High for one outline on an empty ground.
     loneObject: Math.log(edgeProminence + 0.1),
     busyness: Math.log(detail(0, 0, 1, 1) + 0.3),
-    sideSharpness: (measureSharpness(0, 0.2) + measureSharpness(0.8, 1)) / 2,
+    sideSharpness: (measureSharpness(0, 0, 0.2, 1) + measureSharpness(0.8, 0, 1, 1)) / 2,
+    groundSharpness: measureSharpness(0, 0.6, 1, 1),
+    // A shore or a road's edge has a different texture on each side.
+    groundTextureStep: Math.abs(
+      measureSharpness(0, 0.67, 0.3, 1) - measureSharpness(0.7, 0.67, 1, 1),
+    ),
     centerGlow: (lightness(0.3, 0.15, 0.7, 0.8) - sideLightness) / lightnessScale,
     skyStep: Math.log(
       0.05 + measureColorStep(readers, [0, 0, 1, 0.3], [0, 0.55, 1, 1]) / lightnessScale,

@@ -12,7 +12,7 @@ const CENTER_KERNEL = { width: 0.15, height: 0.25 };
 
 export function detectCentered(features) {
   const { centralSubject, coarse, marginContrast, chords, readers, layout } = features;
-  const { saliency, detail, lightness, b } = readers;
+  const { saliency, detail, horizontal, lightness, b } = readers;
   // Sky is light and blue.
   const readSkyColor = (top, bottom) => lightness(0, top, 1, bottom) - b(0, top, 1, bottom);
   const { x, y } = centralSubject;
@@ -31,6 +31,7 @@ export function detectCentered(features) {
         detailOverSides: computeLogRatio(detail(0.3, 0.2, 0.7, 0.8), sideDetail, 0.05),
         middleHeight: computeGaussian(y - 0.5, 0.15),
         colorContrast: Math.log(centerContrast + 0.05),
+        levelGround: Math.sqrt(Math.max(0, horizontal(0, 0.67, 1, 1)) / layout.edgeTotal),
       },
       counterEvidence: {
         straightLines: layout.straightLines,
@@ -40,6 +41,7 @@ export function detectCentered(features) {
         massBorder: Math.sqrt(Math.max(...chords.map(({ support }) => support))),
         busyTop: computeLogRatio(detail(0, 0, 1, 0.2), detail(0, 0, 1, 1), 0.3),
         centerGlow: layout.centerGlow,
+        busyness: layout.busyness,
       },
       shape: {
         primary: [createVerticalLine(x)],

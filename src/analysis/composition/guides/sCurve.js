@@ -1,7 +1,7 @@
 // S-curve: a long contour winds or sweeps smoothly through the picture.
 import { findMaximumBy, sumValues } from '../../arithmetic';
 import { convertToUnitPoint } from '../geometry';
-import { computeLogRatio, computeMean, computeRamp } from '../math';
+import { computeMean, computeRamp } from '../math';
 
 const SMOOTHING_RADIUS = 2;
 const ZIGZAG_COLUMNS = [0, 0.25, 0.5];
@@ -53,7 +53,6 @@ export function detectSCurve({ curves, fineCurves, fine, medium, readers, layout
   if (ratedCurves.length === 0) return [];
   const { points, level } = findMaximumBy(ratedCurves, ({ rating }) => rating);
   const longCurves = Math.log(1 + sumValues(ratedCurves.map(({ rating }) => rating * rating)));
-  const readGround = (read) => read(0, 0.6, 1, 1);
   return [
     {
       model: 'sCurve',
@@ -65,11 +64,8 @@ export function detectSCurve({ curves, fineCurves, fine, medium, readers, layout
         obliqueGround: measureObliqueGround(readers),
         zigzag: Math.sqrt(measureZigzag(readers) / layout.edgeTotal),
         horizontalShare: layout.horizontalShare,
-        groundSharpness: computeLogRatio(
-          readGround(readers.detail),
-          readGround(readers.mediumDetail),
-          0.3,
-        ),
+        groundSharpness: layout.groundSharpness,
+        groundTextureStep: layout.groundTextureStep,
       },
       counterEvidence: {
         centralMass: layout.centralMass,

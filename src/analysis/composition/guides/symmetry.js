@@ -19,18 +19,21 @@ function createReflectionCandidate(axis, layout, bestVerticalMatch) {
     counterEvidence: {
       offCenter: Math.abs(position - 0.5),
       loneObject: layout.loneObject,
+      bendPerContour: layout.bendPerContour,
     },
     shape: { primary: [createHorizontalLine(position)] },
   };
 }
 
-function createBilateralCandidate({ position, gradientMatch, gradientPeak, slantPeak }, layout) {
+function createBilateralCandidate(axis, layout) {
+  const { position, gradientMatch, gradientPeak, slantMatch, slantPeak } = axis;
   return {
     model: 'bilateral',
     evidence: {
       gradientMatch,
       gradientPeak,
       exactMatch: computeRamp(gradientMatch, 0.6, 0.9),
+      slantMatch,
       slantPeak,
     },
     counterEvidence: {
