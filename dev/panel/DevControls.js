@@ -40,6 +40,7 @@ export function DevControls({ store, billing, onClose, onHide }) {
       <SegmentedControl
         label="Fake store behavior"
         options={BEHAVIOR_OPTIONS}
+        columnCount={BEHAVIOR_OPTIONS.length}
         value={billing.getBehavior()}
         onChange={(behavior) => {
           billing.setBehavior(behavior);
