@@ -2,6 +2,11 @@
 
 export const sumValues = (values) => values.reduce((sum, value) => sum + value, 0);
 
+export function clampValue(value, minimum, maximum) {
+  if (value < minimum) return minimum;
+  return value > maximum ? maximum : value;
+}
+
 /** Rounds `value` for storage. Adding 0 turns -0, which JSON cannot hold, into 0. */
 export function roundToDecimals(value, decimalCount) {
   const scale = 10 ** decimalCount;

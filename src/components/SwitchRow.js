@@ -1,10 +1,9 @@
 // A label and a switch. The whole row is the touch target.
-import { selectionAsync } from 'expo-haptics';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { colors, durations, MIN_TOUCH_SIZE, radii, spacing } from '../constants/theme';
 import { RowText } from './RowText';
-import { Touchable } from './Touchable';
+import { TouchableSwitch } from './TouchableSwitch';
 
 const THUMB_TRAVEL = 20;
 
@@ -14,25 +13,19 @@ export function SwitchRow({ label, detail, isOn, onChange }) {
     transform: [{ translateX: withTiming(isOn ? THUMB_TRAVEL : 0, { duration: durations.fade }) }],
   }));
 
-  function handlePress() {
-    selectionAsync();
-    onChange(!isOn);
-  }
-
   return (
-    <Touchable
-      role="switch"
+    <TouchableSwitch
       aria-label={label}
-      aria-checked={isOn}
+      isOn={isOn}
       accessibilityHint={detail}
-      onPress={handlePress}
+      onChange={onChange}
       style={styles.row}
     >
       <RowText title={label} detail={detail} style={styles.texts} />
       <View style={[styles.track, isOn && styles.activeTrack]}>
         <Animated.View style={[styles.thumb, thumbStyle]} />
       </View>
-    </Touchable>
+    </TouchableSwitch>
   );
 }
 

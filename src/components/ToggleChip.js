@@ -1,27 +1,20 @@
 // A rounded on/off control.
-import { selectionAsync } from 'expo-haptics';
 import { StyleSheet, View } from 'react-native';
 import { colors, MIN_TOUCH_SIZE, radii, spacing } from '../constants/theme';
 import { formatControlLabel } from '../content/formatText';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
-import { Touchable } from './Touchable';
+import { TouchableSwitch } from './TouchableSwitch';
 
 /** @param onChange receives the opposite of `isOn`, also while `isLocked` */
 export function ToggleChip({ label, isOn, isLocked, onChange }) {
   const color = isOn ? colors.inverseText : colors.text;
 
-  function handlePress() {
-    selectionAsync();
-    onChange(!isOn);
-  }
-
   return (
-    <Touchable
-      role="switch"
+    <TouchableSwitch
       aria-label={formatControlLabel(label, isLocked)}
-      aria-checked={isOn}
-      onPress={handlePress}
+      isOn={isOn}
+      onChange={onChange}
       style={styles.target}
     >
       <View style={[styles.chip, isOn && styles.activeChip]}>
@@ -30,7 +23,7 @@ export function ToggleChip({ label, isOn, isLocked, onChange }) {
           {label}
         </AppText>
       </View>
-    </Touchable>
+    </TouchableSwitch>
   );
 }
 

@@ -1,4 +1,5 @@
 // Adapter over expo-image-manipulator's API: decodes, transforms and saves off the JavaScript thread.
+import { clampValue } from '../analysis/arithmetic';
 
 // Android resizes in one bilinear pass, which aliases when it shrinks by more than this ratio.
 const MAX_RESIZE_RATIO = 2;
@@ -11,11 +12,11 @@ function rethrowWithCode(code, uri) {
 }
 
 function convertToPixelRect(cropRect, { width, height }) {
-  const cropWidth = Math.max(1, Math.min(width, Math.round(cropRect.width * width)));
-  const cropHeight = Math.max(1, Math.min(height, Math.round(cropRect.height * height)));
+  const cropWidth = clampValue(Math.round(cropRect.width * width), 1, width);
+  const cropHeight = clampValue(Math.round(cropRect.height * height), 1, height);
   return {
-    originX: Math.max(0, Math.min(width - cropWidth, Math.round(cropRect.x * width))),
-    originY: Math.max(0, Math.min(height - cropHeight, Math.round(cropRect.y * height))),
+    originX: clampValue(Math.round(cropRect.x * width), 0, width - cropWidth),
+    originY: clampValue(Math.round(cropRect.y * height), 0, height - cropHeight),
     width: cropWidth,
     height: cropHeight,
   };

@@ -6,7 +6,6 @@ import { awaitAll } from './fileWrites';
 import { writeRecordInPlace } from './recordFiles';
 import { studySchema } from './recordSchemas';
 import { createStudyDirectory, removeStudyDirectory } from './studyDirectories';
-import { StudyError } from './StudyError';
 import { createDefaultName } from './studyName';
 import { STUDY_FILE_NAME } from './studyRecord';
 import { discardFile, FILE_EXTENSIONS } from './temporaryFiles';
@@ -44,17 +43,9 @@ function storeWorkingCopy(files, location, study, { imageUri, thumbnailUri }) {
   });
 }
 
-function decodeNewWorkingCopy(renderer, bytes) {
-  try {
-    return decodeImage(renderer, bytes);
-  } catch (cause) {
-    throw new StudyError('analysisFailed', 'The new working copy cannot be decoded.', { cause });
-  }
-}
-
 async function storeAndAnalyze(context, location, study, workingCopy, { signal, onProgress }) {
   const { files } = context.services;
-  const image = decodeNewWorkingCopy(context.renderer, await files.readBytes(workingCopy.imageUri));
+  const image = decodeImage(context.renderer, await files.readBytes(workingCopy.imageUri));
   try {
     // The directory is written while the analysis runs. Its error comes first, so `analysisFailed`
     // implies a stored study.

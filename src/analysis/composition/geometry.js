@@ -1,5 +1,6 @@
 // Builds the geometry of a match: polylines and markers, with x and y normalized to 0-1.
-import { clampValue, roundFraction } from './math';
+import { clampValue } from '../arithmetic';
+import { roundFraction } from './math';
 
 function normalizePoint({ x, y }) {
   return { x: roundFraction(clampValue(x, 0, 1)), y: roundFraction(clampValue(y, 0, 1)) };

@@ -1,11 +1,6 @@
 // Scalar and list helpers that the features and the detectors share.
 import { calculateMeanAndDeviation, findMaximumBy, roundToDecimals } from '../arithmetic';
 
-export function clampValue(value, minimum, maximum) {
-  if (value < minimum) return minimum;
-  return value > maximum ? maximum : value;
-}
-
 /** Returns 0 at `start`, 1 at `end` and a linear blend between. `end` may be the smaller. */
 export function computeRamp(value, start, end) {
   const fraction = (value - start) / (end - start);

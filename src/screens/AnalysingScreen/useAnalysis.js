@@ -1,6 +1,7 @@
 // Runs the analysis that the Analysing route describes, and cancels it when the screen goes away.
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useStore } from '../../hooks/useStore';
+import { discardFile } from '../../studies/temporaryFiles';
 
 /**
  * @param params `{ pickedImage, previewFile, source, crop }` for a new study, or `{ studyId }` for
@@ -30,7 +31,7 @@ export function useAnalysis(params, onComplete) {
 
   // After some failures the store keeps the picked file for a Retry, which leaving rules out.
   useEffect(
-    () => () => params.pickedImage && store.services.files.remove(params.pickedImage.uri),
+    () => () => params.pickedImage && discardFile(store.services.files, params.pickedImage.uri),
     [store, params],
   );
 

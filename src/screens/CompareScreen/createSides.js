@@ -1,10 +1,10 @@
 // Resolves one set of view settings into a view of each compared study.
 import { createView } from '../../rendering/createView';
-import { restrictViewSettings } from '../../studies/tierRules';
+import { applyStudyThresholds } from '../../studies/applyStudyThresholds';
 
 function createSide(openedStudy, sharedSettings, isPremium, bandSource) {
-  const customThresholds = openedStudy.study.customThresholds[sharedSettings.valueSteps] ?? null;
-  const viewSettings = restrictViewSettings({ ...sharedSettings, customThresholds }, isPremium);
+  const { customThresholds } = openedStudy.study;
+  const viewSettings = applyStudyThresholds(sharedSettings, customThresholds, isPremium);
   const view = createView(openedStudy.analysis, viewSettings, { bandSource });
   return { ...openedStudy, viewSettings, view };
 }

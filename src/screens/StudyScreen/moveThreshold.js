@@ -1,4 +1,5 @@
 // The rules for dragging a value threshold. All values are L*.
+import { clampValue } from '../../analysis/arithmetic';
 
 const MIN_THRESHOLD_GAP = 1;
 
@@ -13,6 +14,6 @@ export function moveThreshold(thresholds, index, lightness) {
   // Found thresholds can be closer together than the gap, so the current value is always allowed.
   const minimum = Math.min(current, (thresholds[index - 1] ?? 0) + MIN_THRESHOLD_GAP);
   const maximum = Math.max(current, (thresholds[index + 1] ?? 100) - MIN_THRESHOLD_GAP);
-  const clamped = Math.min(maximum, Math.max(minimum, lightness));
+  const clamped = clampValue(lightness, minimum, maximum);
   return thresholds.map((threshold, i) => (i === index ? clamped : threshold));
 }

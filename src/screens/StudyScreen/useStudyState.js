@@ -8,7 +8,7 @@ import { useStore } from '../../hooks/useStore';
 import { useToast } from '../../hooks/useToast';
 import { useViewSettings } from '../../hooks/useViewSettings';
 import { createView } from '../../rendering/createView';
-import { restrictViewSettings } from '../../studies/tierRules';
+import { applyStudyThresholds } from '../../studies/applyStudyThresholds';
 
 // These settings renumber or hide the bands, which ends a band's highlight.
 const BAND_SETTING_KEYS = ['mode', 'valueSteps', 'isGrayscale'];
@@ -26,11 +26,9 @@ export function useStudyState(openedStudy) {
   const [thresholdsByStepCount$] = useState(() => observable({ ...study.customThresholds }));
 
   return useMemo(() => {
-    const viewSettings$ = computed(() => {
-      const settings = screenSettings$.get();
-      const customThresholds = thresholdsByStepCount$.get()[settings.valueSteps] ?? null;
-      return restrictViewSettings({ ...settings, customThresholds }, isPremium$.get());
-    });
+    const viewSettings$ = computed(() =>
+      applyStudyThresholds(screenSettings$.get(), thresholdsByStepCount$.get(), isPremium$.get()),
+    );
 
     function changeSettings(changes) {
       const endsHighlight =

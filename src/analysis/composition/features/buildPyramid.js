@@ -1,6 +1,6 @@
 // Resamples the RGBA grid to three CIELAB levels whose areas do not depend on the image's size.
+import { clampValue } from '../../arithmetic';
 import { convertPixelsToLab } from '../../../color/convertPixelsToLab';
-import { clampValue } from '../math';
 import { halveMap } from './maps';
 
 // 128×96 at 4:3. A fixed area keeps the run time and every length in pixels comparable.

@@ -1,7 +1,7 @@
 // Shows the Library's open sheet or dialog.
 import { DeleteDialog } from '../../../components/DeleteDialog';
 import { RenameDialog } from '../../../components/RenameDialog';
-import { StudyActionsSheet } from './StudyActionsSheet';
+import { StudyActionsSheet } from '../../../components/StudyActionsSheet';
 import { StudyLimitSheet } from './StudyLimitSheet';
 
 /** @param library the result of `useLibraryState`, with an open `overlay` */

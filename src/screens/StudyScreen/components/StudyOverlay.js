@@ -1,10 +1,8 @@
 // Shows the Study screen's open sheet or dialog.
 import { useNavigation } from '@react-navigation/native';
-import { View } from 'react-native';
 import { DeleteDialog } from '../../../components/DeleteDialog';
-import { ListRow } from '../../../components/ListRow';
 import { RenameDialog } from '../../../components/RenameDialog';
-import { Sheet } from '../../../components/Sheet';
+import { StudyActionsSheet } from '../../../components/StudyActionsSheet';
 import { useStore } from '../../../hooks/useStore';
 import { EaselSheet } from './EaselSheet';
 import { ExportSheet } from './ExportSheet';
@@ -13,7 +11,7 @@ import { ExportSheet } from './ExportSheet';
 export function StudyOverlay({ kind, name, studyState, onChangeKind }) {
   const navigation = useNavigation();
   const store = useStore();
-  const study = { id: studyState.openedStudy.study.id, name };
+  const study = { ...studyState.openedStudy.study, name };
 
   function closeOverlay() {
     onChangeKind(null);
@@ -21,6 +19,10 @@ export function StudyOverlay({ kind, name, studyState, onChangeKind }) {
 
   function hasOtherReadyStudy() {
     return store.studies$.peek().some(({ id, status }) => status === 'ready' && id !== study.id);
+  }
+
+  function startComparison() {
+    navigation.popTo('Library', { compareWithId: study.id });
   }
 
   switch (kind) {
@@ -34,24 +36,13 @@ export function StudyOverlay({ kind, name, studyState, onChangeKind }) {
       return <DeleteDialog study={study} onDeleted={navigation.popToTop} onClose={closeOverlay} />;
     default:
       return (
-        <Sheet title={name} onClose={closeOverlay}>
-          <View>
-            <ListRow icon="create-outline" label="Rename" onPress={() => onChangeKind('rename')} />
-            {hasOtherReadyStudy() && (
-              <ListRow
-                icon="git-compare-outline"
-                label="Compare with…"
-                onPress={() => navigation.popTo('Library', { compareWithId: study.id })}
-              />
-            )}
-            <ListRow
-              icon="trash-outline"
-              label="Delete"
-              isDestructive
-              onPress={() => onChangeKind('delete')}
-            />
-          </View>
-        </Sheet>
+        <StudyActionsSheet
+          study={study}
+          onRename={() => onChangeKind('rename')}
+          onCompare={hasOtherReadyStudy() && startComparison}
+          onDelete={() => onChangeKind('delete')}
+          onClose={closeOverlay}
+        />
       );
   }
 }

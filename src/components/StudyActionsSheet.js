@@ -1,13 +1,17 @@
-// What a long press on a card offers. For a study that cannot open, it also says why.
+// The actions on one study. For a study that cannot open, it also says why.
 import { View } from 'react-native';
-import { ErrorNotice } from '../../../components/ErrorNotice';
-import { ListRow } from '../../../components/ListRow';
-import { Sheet } from '../../../components/Sheet';
-import { getErrorMessage } from '../../../content/errorMessages';
+import { getErrorMessage } from '../content/errorMessages';
+import { ErrorNotice } from './ErrorNotice';
+import { ListRow } from './ListRow';
+import { Sheet } from './Sheet';
 
 const ERROR_CODE_BY_STATUS = { damaged: 'damagedStudy', newerFormat: 'newerFormat' };
 
-/** @param onCompare falsy when there is no second study */
+/**
+ * @param study needs `name` and `status`
+ * @param onRetry needed only for a failed study
+ * @param onCompare falsy when there is no second study
+ */
 export function StudyActionsSheet({ study, onRetry, onRename, onCompare, onDelete, onClose }) {
   const errorCode = ERROR_CODE_BY_STATUS[study.status];
   return (
