@@ -2,7 +2,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { decodeImageFile, getChannelSpread, readColorAt } from '../../../tests/support/imagePixels';
-import { device, pressControl } from '../../../tests/support/phone';
+import { device, pressControl, waitForNextFrame } from '../../../tests/support/phone';
 import { renderStudy } from '../../../tests/support/studyScreenActions';
 
 async function openExportSheet(options) {
@@ -44,7 +44,12 @@ test('a second tap on Share does nothing while the share sheet is open', async (
   await pressControl('Export');
   await pressControl('Share');
   await waitFor(() => expect(shareImage).toHaveBeenCalled());
+  const writeFile = jest.spyOn(services.files, 'write');
+  writeFile.mockClear();
   await pressControl('Share');
+  // An export starts two frames after its press, and first writes its file.
+  for (let i = 0; i < 4; i++) await waitForNextFrame();
+  expect(writeFile).not.toHaveBeenCalled();
   expect(shareImage).toHaveBeenCalledTimes(1);
 });
 
